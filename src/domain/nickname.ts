@@ -1,0 +1,27 @@
+export const MAX_NICKNAME_LENGTH = 24;
+
+/** Zero-width spaces and bidirectional controls. Joiners stay, because emoji sequences need them. */
+const INVISIBLE_CHARACTERS = /[\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069]/g;
+const WHITESPACE_AND_CONTROLS = /[\s\p{Cc}]+/gu;
+
+/** Returns `text` as one trimmed line in NFC, so that names which look equal are equal. */
+export function normalizeName(text: string): string {
+  return text
+    .replace(INVISIBLE_CHARACTERS, "")
+    .replace(WHITESPACE_AND_CONTROLS, " ")
+    .trim()
+    .normalize("NFC");
+}
+
+export interface ParsedNickname {
+  /** Null clears the nickname. */
+  nickname: string | null;
+  codePointCount: number;
+  isValid: boolean;
+}
+
+export function parseNickname(input: string): ParsedNickname {
+  const text = normalizeName(input);
+  const codePointCount = [...text].length;
+  return { nickname: text || null, codePointCount, isValid: codePointCount <= MAX_NICKNAME_LENGTH };
+}
