@@ -1,8 +1,8 @@
 /** Constants that must match the firmware. docs/protocol.md describes each one. */
 
-export const SERVICE_UUID = "7b3e0001-5c1d-4f86-9a47-d2e86b90c4f1";
-export const STATUS_CHARACTERISTIC_UUID = "7b3e0002-5c1d-4f86-9a47-d2e86b90c4f1";
-export const COMMAND_CHARACTERISTIC_UUID = "7b3e0003-5c1d-4f86-9a47-d2e86b90c4f1";
+export const SERVICE_UUID = "58430001-3dde-42e4-85cc-dbf68f5cc919";
+export const STATUS_CHARACTERISTIC_UUID = "58430002-3dde-42e4-85cc-dbf68f5cc919";
+export const COMMAND_CHARACTERISTIC_UUID = "58430003-3dde-42e4-85cc-dbf68f5cc919";
 
 export const DEVICE_INFORMATION_SERVICE_UUID = "0000180a-0000-1000-8000-00805f9b34fb";
 export const FIRMWARE_REVISION_CHARACTERISTIC_UUID = "00002a26-0000-1000-8000-00805f9b34fb";
