@@ -6,17 +6,16 @@ export function createAsyncStorage(): KeyValueStorage {
     async readItems(keys) {
       const items = new Map<string, string>();
       for (const [key, value] of await AsyncStorage.multiGet(keys)) {
-        if (value !== null) items.set(key, value);
+        // The value of a missing key is null, or undefined when the platform omits its row.
+        if (typeof value === "string") items.set(key, value);
       }
       return items;
     },
     async writeItems(entries) {
-      // `multiSet` and `multiRemove` throw on an empty array.
+      // `multiSet` throws on an empty array.
       if (entries.length > 0) await AsyncStorage.multiSet(entries);
     },
-    async removeItems(keys) {
-      if (keys.length > 0) await AsyncStorage.multiRemove(keys);
-    },
+    removeItems: (keys) => AsyncStorage.multiRemove(keys),
     listKeys: () => AsyncStorage.getAllKeys(),
   };
 }

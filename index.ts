@@ -1,0 +1,4 @@
+import { createNativeAdapters } from "@/infrastructure/createNativeAdapters";
+import { registerApp } from "@/registerApp";
+
+registerApp(createNativeAdapters());
