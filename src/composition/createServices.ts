@@ -22,6 +22,8 @@ import {
   type LaunchConnectionService,
 } from "@/services/devices/launchConnectionService";
 import { createPairingService, type PairingService } from "@/services/devices/pairingService";
+import { attachHistoryRecording } from "@/services/history/historyRecording";
+import { createHistoryService, type HistoryService } from "@/services/history/historyService";
 import { createDiscoveryService, type DiscoveryService } from "@/services/scan/discoveryService";
 import { createScanService, type ScanService } from "@/services/scan/scanService";
 import {
@@ -38,6 +40,7 @@ export interface Services {
   controls: ControlService;
   devices: DeviceService;
   discovery: DiscoveryService;
+  history: HistoryService;
   launchConnection: LaunchConnectionService;
   pairing: PairingService;
   scan: ScanService;
@@ -75,11 +78,23 @@ export function createServices(adapters: Adapters): Services {
     pairing,
     settings,
   });
+  const history = createHistoryService({
+    storage,
+    isRemembered: (deviceId) => devices.store.getState().remembered.has(deviceId),
+  });
   const launchStore = createStore(() => ({ isLaunched: false }));
 
   attachCommandFeedback({ commands, connection, haptics, settings, toasts });
   pollRssiWhileReady({ connection, commands, lifecycle });
   keepScreenOnWhileConnected({ connection, settings, wakeLock });
+  const detachHistoryRecording = attachHistoryRecording({
+    history,
+    connection,
+    commands,
+    devices,
+    lifecycle,
+    toasts,
+  });
 
   return {
     access,
@@ -88,6 +103,7 @@ export function createServices(adapters: Adapters): Services {
     controls,
     devices,
     discovery,
+    history,
     launchConnection,
     pairing,
     scan,
@@ -104,10 +120,13 @@ export function createServices(adapters: Adapters): Services {
       await access.checkAccess();
       await launchConnection.connectToLaunchDevice();
       launchStore.setState({ isLaunched: true });
+      // The first screen does not wait for the history.
+      void history.syncHistory();
     },
     dispose() {
       for (const service of [scan, discovery, controls, connection, status, access])
         service.dispose();
+      detachHistoryRecording();
     },
   };
 }

@@ -1,0 +1,43 @@
+import { type DeviceStatus, getReading } from "../status";
+import { getReadingSeverity, type Severity } from "../thresholds";
+
+export const SEVERITIES = ["normal", "warning", "critical"] as const satisfies Severity[];
+
+export const ALERT_READINGS = ["vout", "tempC", "batteryPct"] as const;
+export type AlertReading = (typeof ALERT_READINGS)[number];
+
+export type AlertLevels = Record<AlertReading, Severity>;
+
+export const NORMAL_ALERT_LEVELS: AlertLevels = {
+  vout: "normal",
+  tempC: "normal",
+  batteryPct: "normal",
+};
+
+/** Added to a value before it may lower a level, so that noise around a threshold logs one event. */
+const HYSTERESIS_OFFSETS: Record<AlertReading, number> = { vout: -10, tempC: 3, batteryPct: -3 };
+
+function getSeverity(reading: AlertReading, value: number): Severity {
+  if (reading === "vout") return value <= 0 ? "critical" : "normal";
+  return getReadingSeverity(reading, value);
+}
+
+export function isMoreSevere(level: Severity, otherLevel: Severity): boolean {
+  return SEVERITIES.indexOf(level) > SEVERITIES.indexOf(otherLevel);
+}
+
+/** A level rises at the threshold, and falls only once the value has passed the hysteresis band. */
+export function getAlertLevel(
+  reading: AlertReading,
+  status: DeviceStatus,
+  currentLevel: Severity,
+): Severity {
+  const value = getReading(status, reading);
+  // An inverter or pump that is switched off has no output by design.
+  if (value === null || (reading === "vout" && status.type !== "SAC")) return currentLevel;
+
+  const risingLevel = getSeverity(reading, value);
+  if (!isMoreSevere(currentLevel, risingLevel)) return risingLevel;
+  const fallingLevel = getSeverity(reading, value + HYSTERESIS_OFFSETS[reading]);
+  return isMoreSevere(currentLevel, fallingLevel) ? fallingLevel : currentLevel;
+}
