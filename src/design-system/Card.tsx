@@ -1,0 +1,41 @@
+import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from "react";
+import { View, type ViewProps } from "react-native";
+import { createThemedStyles } from "./theme";
+import { RADIUS, SPACE } from "./tokens";
+
+export function Card({ style, ...viewProps }: ViewProps): ReactElement {
+  const styles = useStyles();
+  return <View {...viewProps} style={[styles.card, style]} />;
+}
+
+export function Divider(): ReactElement {
+  const styles = useStyles();
+  return <View style={styles.divider} />;
+}
+
+/** A card of rows, with a divider between each two. */
+export function ListCard({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const rows = Children.toArray(children).filter(isValidElement);
+  return (
+    <View style={[styles.card, styles.listCard]}>
+      {rows.map((row, index) => (
+        <Fragment key={row.key}>
+          {index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: {
+    backgroundColor: colors.surface,
+    borderRadius: RADIUS.card,
+    paddingHorizontal: SPACE.card,
+    paddingVertical: 14,
+  },
+  listCard: { paddingVertical: 0 },
+  divider: { height: 1, backgroundColor: colors.divider },
+}));

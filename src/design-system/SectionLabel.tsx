@@ -1,0 +1,13 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { AppText } from "./AppText";
+
+export function SectionLabel({ children }: { children: string }): ReactElement {
+  return (
+    <AppText role="heading" variant="label" color="secondaryText" style={styles.label}>
+      {children}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({ label: { paddingTop: 8, paddingHorizontal: 4 } });

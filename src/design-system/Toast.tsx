@@ -1,0 +1,76 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import Animated, { FadeInDown } from "react-native-reanimated";
+import { AppText } from "./AppText";
+import { Icon, type IconName } from "./Icon";
+import type { ColorName } from "./palette";
+import { CONTENT_COLUMN, useBottomPadding } from "./Screen";
+import { createThemedStyles } from "./theme";
+import { DURATION_MS, RADIUS, SIZE, SPACE } from "./tokens";
+import { useAnnouncement } from "./useAnnouncement";
+
+const TOAST_ENTERING = FadeInDown.duration(DURATION_MS.control);
+
+const TONES = {
+  success: { icon: "check-circle", color: "onPrimary" },
+  info: { icon: "info", color: "onPrimary" },
+  error: { icon: "error", color: "onCriticalButton" },
+} satisfies Record<string, { icon: IconName; color: ColorName }>;
+
+export interface ToastContent {
+  tone: keyof typeof TONES;
+  title: string;
+  detail?: string;
+}
+
+/** A toast takes the touches on it, so that a tap cannot reach a control that it hides. */
+export function Toast({
+  tone,
+  title,
+  detail,
+  onDismiss,
+}: ToastContent & { onDismiss(): void }): ReactElement {
+  const styles = useStyles();
+  const bottom = useBottomPadding();
+  const { icon, color } = TONES[tone];
+  useAnnouncement(detail === undefined ? title : `${title}. ${detail}`);
+  return (
+    <View style={[CONTENT_COLUMN, styles.container, { bottom }]}>
+      <Animated.View
+        accessible
+        role="alert"
+        entering={TOAST_ENTERING}
+        onTouchEnd={onDismiss}
+        style={[styles.toast, tone === "error" && styles.errorToast]}
+      >
+        <Icon name={icon} color={color} />
+        <View style={styles.text}>
+          <AppText variant="rowTitle" color={color}>
+            {title}
+          </AppText>
+          {detail !== undefined && (
+            <AppText variant="detail" color={color}>
+              {detail}
+            </AppText>
+          )}
+        </View>
+      </Animated.View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: { position: "absolute", pointerEvents: "box-none" },
+  toast: {
+    minHeight: SIZE.button,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.gap,
+    paddingHorizontal: SPACE.card,
+    paddingVertical: SPACE.gap,
+    borderRadius: RADIUS.button,
+    backgroundColor: colors.primary,
+  },
+  errorToast: { backgroundColor: colors.criticalButton },
+  text: { flex: 1 },
+}));

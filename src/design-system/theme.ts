@@ -1,0 +1,31 @@
+import { createContext, use } from "react";
+import { type ImageStyle, type TextStyle, useWindowDimensions, type ViewStyle } from "react-native";
+import { PALETTES, type Palette, type ThemeName } from "./palette";
+
+export const ThemeContext = createContext<ThemeName>("light");
+
+export function useThemeName(): ThemeName {
+  return use(ThemeContext);
+}
+
+export function useColors(): Palette {
+  return PALETTES[use(ThemeContext)];
+}
+
+/** Builds the styles of both themes once, and returns a hook that selects the current ones. */
+export function createThemedStyles<
+  Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>,
+>(buildStyles: (colors: Palette) => Styles): () => Styles {
+  const stylesByTheme = { light: buildStyles(PALETTES.light), dark: buildStyles(PALETTES.dark) };
+  return function useStyles() {
+    return stylesByTheme[use(ThemeContext)];
+  };
+}
+
+const COMPACT_WIDTH = 350;
+
+/** Returns whether a narrow phone or large text leaves too little room for side-by-side layouts. */
+export function useIsCompactLayout(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < COMPACT_WIDTH;
+}

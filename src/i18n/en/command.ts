@@ -1,0 +1,67 @@
+export const command = {
+  applied: {
+    source: "Switched to {{source}}",
+    inverter: { on: "Inverter is on", off: "Inverter is off" },
+    generator: { on: "Generator is running", off: "Generator is stopped" },
+    fan: { on: "Fan is on", off: "Fan is off" },
+    alarm: { on: "Alarm is on", off: "Alarm is off" },
+    power: { on: "Power is on", off: "Power is off" },
+  },
+  accepted: {
+    source: "Switch to {{source}} accepted",
+    inverter: { on: "Inverter start accepted", off: "Inverter stop accepted" },
+    generator: { on: "Generator start accepted", off: "Generator stop accepted" },
+    fan: { on: "Fan start accepted", off: "Fan stop accepted" },
+    alarm: { on: "Alarm on accepted", off: "Alarm off accepted" },
+    power: { on: "Power on accepted", off: "Power off accepted" },
+    reset: "Reset accepted",
+    shutdown: "Shutdown accepted",
+  },
+  rejected: "Device refused the change",
+  busyDetail: "The unit is busy. Try again in a moment.",
+  timeout: "No response",
+  timeoutDetail: "Check the readings before you try again.",
+  unknown: "Connection lost before the device confirmed",
+  unknownDetail: "It may or may not have acted. Check the unit before you try again.",
+  insecureDetail: "The unit didn't take the command.",
+  generatorStopped: "Start the generator first",
+  deviceShutDown: "Device shut down",
+  confirm: {
+    reset: {
+      title: "Reset {{name}}?",
+      body: "The unit restarts, and what it supplies may lose power for a moment. Busbar reconnects afterwards.",
+      action: "Reset",
+    },
+    shutdown: {
+      title: "Shut down {{name}}?",
+      body: "Everything it supplies may lose power. You can't turn it back on from this app, and shutting down does not make the wiring safe to touch.",
+      action: "Continue",
+    },
+    generatorSupplying: {
+      title: "Stop the generator?",
+      body: "The generator is the active source. Everything this unit supplies may lose power.",
+      action: "Stop generator",
+    },
+    inverterSupplying: {
+      title: "Turn off the inverter?",
+      body: "Solar is the active source and needs the inverter. Everything this unit supplies may lose power.",
+      action: "Turn off inverter",
+    },
+    generatorStale: {
+      title: "Stop the generator?",
+      body: "The readings are out of date, so the generator may be the active source. Everything this unit supplies may lose power.",
+      action: "Stop generator",
+    },
+    inverterStale: {
+      title: "Turn off the inverter?",
+      body: "The readings are out of date, so Solar may be the active source. Everything this unit supplies may lose power.",
+      action: "Turn off inverter",
+    },
+  },
+  hold: {
+    label: "Hold to shut down",
+    holding: "Keep holding…",
+    action: "Shut down now",
+    hint: "Hold for 2 seconds, or choose the Shut down now action.",
+  },
+} as const;

@@ -1,0 +1,33 @@
+import type { scan as english } from "../en/scan";
+import type { Translation } from "../translation";
+
+export const scan: Translation<typeof english> = {
+  title: "Appareils",
+  scanning: "Recherche…",
+  lastScan: "Actualisé {{age}}",
+  stopped: "Recherche arrêtée",
+  scanAgain: "Relancer la recherche",
+  filter: "Type d’appareil",
+  all: "Tous",
+  section: { remembered: "Mémorisés", nearby: "À proximité", notInRange: "Hors de portée" },
+  starred: "mémorisé",
+  signalBars: "signal {{count}} sur 4",
+  outOfDate: "non détecté récemment",
+  lastReading: "Dernier relevé {{age}}",
+  lastConnected: "Dernière connexion {{age}}",
+  notInRangeBody:
+    "La dernière recherche n’a pas trouvé cet appareil. Son historique reste disponible.",
+  searchingTitle: "Recherche de vos appareils",
+  searchingBody: "Les inverseurs, onduleurs et pompes s’affichent ici dès qu’ils sont trouvés.",
+  emptyTitle: "Aucun appareil compatible trouvé.",
+  emptyBody: "Vérifiez que l’appareil est sous tension et à moins de 10\u00A0m environ.",
+  filterEmptyTitle: "Aucun {{type}} à proximité",
+  filterEmptyBody: "Choisissez Tous pour voir les autres appareils trouvés.",
+  locationOffTitle: "La localisation est désactivée",
+  locationOffBody:
+    "Cette version d’Android ne trouve les appareils Bluetooth que si la localisation est activée.",
+  turnOnLocation: "Activer la localisation",
+  failedTitle: "La recherche n’a pas démarré",
+  failedBody:
+    "Attendez trente secondes et relancez. Si l’échec persiste, désactivez puis réactivez le Bluetooth.",
+};
