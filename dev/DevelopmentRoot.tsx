@@ -1,8 +1,26 @@
-import type { ReactNode } from "react";
+import type { ReactElement } from "react";
+import { useColorScheme } from "react-native";
+import { useStore } from "zustand";
 import { App } from "@/App";
-import { useSession } from "./session";
+import { ThemeContext } from "@/design-system/theme";
+import { PreviewLayout } from "./panel/PreviewLayout";
+import { type Session, useSession } from "./session";
 
-export function DevelopmentRoot(): ReactNode {
+function SessionPreview({ session }: { session: Session }): ReactElement {
+  const { services, launchCount } = session;
+  const themeSetting = useStore(services.settings.store, (state) => state.theme);
+  const systemTheme = useColorScheme() === "dark" ? "dark" : "light";
+
+  return (
+    <ThemeContext value={themeSetting === "auto" ? systemTheme : themeSetting}>
+      <PreviewLayout session={session}>
+        <App key={launchCount} services={services} />
+      </PreviewLayout>
+    </ThemeContext>
+  );
+}
+
+export function DevelopmentRoot(): ReactElement | null {
   const session = useSession();
-  return session && <App key={session.launchCount} services={session.services} />;
+  return session && <SessionPreview session={session} />;
 }

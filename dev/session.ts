@@ -8,6 +8,7 @@ import { createHaptics } from "@/infrastructure/haptics";
 import { createAsyncStorage } from "@/infrastructure/storage/asyncStorage";
 import { createWakeLock } from "@/infrastructure/wakeLock";
 import { createPrefixedStorage } from "./prefixedStorage";
+import { seedSampleHistory } from "./sampleHistory";
 import { SCENARIOS, type Scenario, type ScenarioName } from "./scenarios";
 import { createSimulator, type Simulator } from "./simulator/createSimulator";
 
@@ -55,6 +56,7 @@ export async function startScenario(scenarioName: ScenarioName): Promise<void> {
     storageBackend: createPrefixedStorage(storage, "app/"),
     secureStorageBackend: createPrefixedStorage(storage, "secure/"),
   });
+  if (scenarioName === "default") await seedSampleHistory(adapters.storage);
   scenario.addDevices(simulator);
   Object.assign(globalThis, { simulator });
 
