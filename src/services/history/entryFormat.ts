@@ -48,7 +48,7 @@ export const eventsSchema = z.array(historyEventSchema);
 
 const EXTREME_COUNT = 2 * READING_NAMES.length;
 
-/** One check for all eight values: a schema for each would triple the time to parse a day. */
+/** One check for all eight values, because a day has over 11,000 of them to parse. */
 const extremesSchema = z.custom<(number | null)[]>(
   (values) =>
     Array.isArray(values) &&
