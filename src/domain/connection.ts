@@ -81,6 +81,7 @@ export type ConnectionEvent =
 
 function completeSystemOp(current: ConnectionState, op: SystemOp): ConnectionState {
   if (op === "shutdown") return { ...current, state: "idle", expectedDisconnect: op };
+  if (!canResumeConnection(current)) return { ...current, state: "disconnected" };
   return { ...current, state: "reconnecting", attempts: 1, error: null, expectedDisconnect: op };
 }
 
@@ -118,7 +119,7 @@ export function reduceConnection(
       return { ...INITIAL_CONNECTION_STATE, device, mode, rssi, state: "connecting" };
     }
     case "reconnectRequested": {
-      const state = current.state === "failed" ? "connecting" : "reconnecting";
+      const state = isSessionOpen(current) ? "reconnecting" : "connecting";
       return {
         ...current,
         state,
@@ -133,7 +134,9 @@ export function reduceConnection(
     case "linkEstablished":
       return current.state === "connecting" ? { ...current, state: "discovering" } : current;
     case "securityChanged":
-      if (event.security !== "failed") return { ...current, security: event.security };
+      if (event.security !== "failed" || current.state === "ready") {
+        return { ...current, security: event.security };
+      }
       // The Device screen opens without a frame, because it holds the Pair action.
       return {
         ...current,

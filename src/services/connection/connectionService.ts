@@ -186,7 +186,10 @@ export function createConnectionService({
     },
     writeCommand: (bytes, signal) =>
       session?.writeCommand(bytes, signal) ?? Promise.reject(new BleError("linkLost")),
-    expectDisconnect: (op) => dispatchEvent({ type: "systemOpAcked", op }),
+    expectDisconnect(op) {
+      // A late ack of an earlier command must not reopen a connection that a shutdown has ended.
+      if (store.getState().state !== "idle") dispatchEvent({ type: "systemOpAcked", op });
+    },
     refreshRssi: async () => session?.refreshRssi(),
     dispose() {
       unsubscribeFromLifecycle();

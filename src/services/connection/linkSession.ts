@@ -128,7 +128,8 @@ export function openLinkSession({
   function handleError(error: unknown): void {
     const kind = getBleErrorKind(error);
     if (kind === "pairingRequired") setSecurity("failed");
-    else endSession(CONNECTION_ERRORS[kind] ?? "connectFailed");
+    if (kind !== "pairingRequired" || link === null)
+      endSession(CONNECTION_ERRORS[kind] ?? "connectFailed");
   }
 
   async function readFirmware(): Promise<void> {

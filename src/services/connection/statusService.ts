@@ -69,8 +69,7 @@ export function createStatusService({
   }
 
   connection.events.on("frame", ({ frame }) => storeStatus(frame.status));
-  connection.store.subscribe(({ state }, previous) => {
-    if (state === previous.state) return;
+  connection.store.subscribe(({ state }) => {
     if (state === "idle" || state === "connecting") clearTimeout(ageTimer);
     if (state === "connecting") store.setState(INITIAL_STATUS_STATE);
   });

@@ -63,7 +63,9 @@ export function createPairingService({
         pairingKeyRef,
         serializeStoredValue({ verifiedAt: lastConnected }),
       );
-      await devices.updateDevice(device.id, { ...device, pairingKeyRef, lastConnected });
+      // An advertisement without a name must not erase the stored one.
+      const identity = device.advertisedName ? device : { type: device.type };
+      await devices.updateDevice(device.id, { ...identity, pairingKeyRef, lastConnected });
     });
   }
 
@@ -79,7 +81,10 @@ export function createPairingService({
   }
 
   connection.store.subscribe((current, previous) => {
-    if (isLinkSecure(current) && !isLinkSecure(previous)) savePairingRecord();
+    if (isLinkSecure(current) && !isLinkSecure(previous)) {
+      store.setState({ lostPairingDeviceId: null });
+      savePairingRecord();
+    }
     if (current.device && current.security === "failed" && previous.security !== "failed") {
       void checkForLostPairing(current.device.id);
     }

@@ -47,15 +47,16 @@ export function createDiscoveryService({ devices }: { devices: DeviceService }):
   let isListTouched = false;
   let sortedAtMs = Number.NEGATIVE_INFINITY;
 
-  /** Returns the units by signal, and drops the weakest unremembered ones beyond the limit. */
+  /** Returns the remembered units, then the others, each by signal. Drops those beyond the limit. */
   function collectDevices(): DiscoveredDevice[] {
+    const { remembered } = devices.store.getState();
+    const getRank = ({ id }: DiscoveredDevice): number => (remembered.has(id) ? 0 : 1);
     const sorted = [...records.values()]
       .flatMap((record) => toDiscoveredDevice(record) ?? [])
-      .sort(compareBySignal);
+      .sort((left, right) => getRank(left) - getRank(right) || compareBySignal(left, right));
     if (records.size <= MAX_DEVICE_COUNT) return sorted;
 
-    const { remembered } = devices.store.getState();
-    const kept = sorted.filter(({ id }, index) => index < MAX_DEVICE_COUNT || remembered.has(id));
+    const kept = sorted.slice(0, MAX_DEVICE_COUNT);
     const keptIds = new Set(kept.map(({ id }) => id));
     for (const id of records.keys()) {
       if (!keptIds.has(id)) records.delete(id);
@@ -77,8 +78,10 @@ export function createDiscoveryService({ devices }: { devices: DeviceService }):
 
   function publishDevices(): void {
     const sorted = collectDevices();
+    // A frozen order can hold the id of a removed unit, whose row has to stay until the release.
+    const frozenDevices = isListTouched ? store.getState().devices : [];
     store.setState({
-      devices: new Map(sorted.map((device) => [device.id, device])),
+      devices: new Map([...frozenDevices, ...sorted.map((device) => [device.id, device] as const)]),
       orderedIds: getRowOrder(sorted.map(({ id }) => id)),
       updatedAt: Date.now(),
     });

@@ -14,11 +14,20 @@ export function startForegroundTimeout(
   let remainingMs = durationMs;
   let resumedAtMs = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let isActive = true;
+
+  function cancelTimeout(): void {
+    isActive = false;
+    clearTimeout(timer);
+    unsubscribe();
+  }
 
   function resumeTimer(): void {
+    // React Native still calls a listener that an earlier listener of the same event has removed.
+    if (!isActive) return;
     resumedAtMs = performance.now();
     timer = setTimeout(() => {
-      unsubscribe();
+      cancelTimeout();
       onTimeout();
     }, remainingMs);
   }
@@ -33,8 +42,5 @@ export function startForegroundTimeout(
   );
   if (lifecycle.isForeground()) resumeTimer();
 
-  return () => {
-    clearTimeout(timer);
-    unsubscribe();
-  };
+  return cancelTimeout;
 }
