@@ -1,0 +1,79 @@
+import { advanceTime, createConnectedServices, SAC } from "../../../../test/createTestServices";
+
+const SHUTDOWN = { op: "shutdown" };
+
+async function createControlBench() {
+  const bench = await createConnectedServices();
+  return {
+    ...bench,
+    controls: bench.services.controls,
+    getConfirmation: () => bench.services.controls.store.getState().confirmation,
+    getWrittenFrames: () => bench.simulator.getWrittenFrames(SAC.id),
+  };
+}
+
+test.each([
+  [{ op: "reset" }, "reset"],
+  [SHUTDOWN, "shutdown"],
+  [{ op: "inverter", value: false }, "inverterSupplying"],
+])("asks before it writes %j", async (command, reason) => {
+  const { controls, getConfirmation, getWrittenFrames } = await createControlBench();
+  controls.requestCommand(command);
+  expect([getConfirmation(), getWrittenFrames()]).toEqual([
+    { command, reason, step: "confirm" },
+    [],
+  ]);
+});
+
+test("writes once when Confirm is tapped again after the outcome", async () => {
+  const { controls, getWrittenFrames } = await createControlBench();
+  controls.requestCommand({ op: "inverter", value: false });
+  controls.confirmCommand();
+  await advanceTime();
+  controls.confirmCommand();
+  expect(getWrittenFrames()).toEqual([[128, 0x11, 0]]);
+});
+
+test("stops the generator on a stale link after a confirmation", async () => {
+  const { controls, simulator, getConfirmation, getWrittenFrames } = await createControlBench();
+  simulator.setFrameStreaming(SAC.id, false);
+  await advanceTime(5000);
+  controls.requestCommand({ op: "generator", value: false });
+  expect(getConfirmation().reason).toBe("generatorStale");
+  controls.confirmCommand();
+  expect(getWrittenFrames()).toEqual([[128, 0x12, 0]]);
+});
+
+test("asks nothing while a command is pending", async () => {
+  const { controls, getConfirmation } = await createControlBench();
+  controls.requestCommand({ op: "fan", value: false });
+  controls.requestCommand(SHUTDOWN);
+  expect(getConfirmation()).toBeNull();
+});
+
+test.each([
+  [["confirmCommand", "completeShutdownHold"], [[128, 0xf1, 0xa5]]],
+  [["confirmCommand", "confirmCommand"], []],
+  [["completeShutdownHold", "confirmCommand"], []],
+  [["confirmCommand", "cancelConfirmation", "completeShutdownHold"], []],
+])("after a shutdown request and %j writes %j", async (methodNames, expectedFrames) => {
+  const { controls, getWrittenFrames } = await createControlBench();
+  controls.requestCommand(SHUTDOWN);
+  for (const methodName of methodNames) controls[methodName]();
+  expect(getWrittenFrames()).toEqual(expectedFrames);
+});
+
+test.each([
+  ["a link loss", ({ simulator }) => simulator.simulateLinkLoss(SAC.id)],
+  ["a new connection", ({ services }) => services.connection.connect(SAC)],
+  ["the background", ({ simulator }) => simulator.setForeground(false)],
+])("ignores a hold that %s has interrupted", async (_, interruptHold) => {
+  const bench = await createControlBench();
+  bench.controls.requestCommand(SHUTDOWN);
+  bench.controls.confirmCommand();
+  interruptHold(bench);
+  await advanceTime(2000);
+  bench.simulator.setForeground(true);
+  bench.controls.completeShutdownHold();
+  expect(bench.getWrittenFrames()).toEqual([]);
+});

@@ -1,0 +1,23 @@
+import { createConnectedServices, SAC } from "../../../../test/createTestServices";
+
+test("lets the screen sleep by default", async () => {
+  const { simulator } = await createConnectedServices();
+  expect(simulator.isScreenAwake()).toBe(false);
+});
+
+test.each([
+  [true, "while ready", () => {}],
+  [true, "while reconnecting", ({ simulator }) => simulator.simulateLinkLoss(SAC.id)],
+  [false, "while disconnected", ({ simulator }) => simulator.setAdapterState("off")],
+  [false, "after Disconnect", ({ services }) => services.connection.disconnect()],
+  [
+    false,
+    "after it is turned off",
+    ({ services }) => services.settings.updateSettings({ keepScreenOn: false }),
+  ],
+])("with keepScreenOn holds the lock: %p %s", async (isAwake, _, changeState) => {
+  const bench = await createConnectedServices();
+  await bench.services.settings.updateSettings({ keepScreenOn: true });
+  await changeState(bench);
+  expect(bench.simulator.isScreenAwake()).toBe(isAwake);
+});
