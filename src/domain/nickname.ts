@@ -23,7 +23,7 @@ export interface ParsedNickname {
 }
 
 export function parseNickname(input: string): ParsedNickname {
-  const text = BLANK_TEXT.test(input) ? "" : normalizeName(input);
+  const text = normalizeName(input).replace(BLANK_TEXT, "");
   const codePointCount = [...text].length;
   return { nickname: text || null, codePointCount, isValid: codePointCount <= MAX_NICKNAME_LENGTH };
 }
