@@ -31,6 +31,11 @@ import {
   SETTINGS_KEY,
   type SettingsService,
 } from "@/services/settingsService";
+import {
+  createSiteCheckService,
+  type SiteCheckService,
+} from "@/services/siteCheck/siteCheckService";
+import { createSiteReadService, type SiteReadService } from "@/services/siteCheck/siteReadService";
 import { createToastService, type ToastService } from "@/services/toastService";
 
 export interface Services {
@@ -45,6 +50,8 @@ export interface Services {
   pairing: PairingService;
   scan: ScanService;
   settings: SettingsService;
+  siteCheck: SiteCheckService;
+  siteRead: SiteReadService;
   status: StatusService;
   toasts: ToastService;
   systemSettings: SystemSettings;
@@ -82,6 +89,15 @@ export function createServices(adapters: Adapters): Services {
     storage,
     isRemembered: (deviceId) => devices.store.getState().remembered.has(deviceId),
   });
+  const siteCheck = createSiteCheckService({
+    storage,
+    commands,
+    connection,
+    devices,
+    discovery,
+    status,
+  });
+  const siteRead = createSiteReadService({ access, connection, siteCheck, status });
   const launchStore = createStore(() => ({ isLaunched: false }));
 
   attachCommandFeedback({ commands, connection, haptics, settings, toasts });
@@ -108,6 +124,8 @@ export function createServices(adapters: Adapters): Services {
     pairing,
     scan,
     settings,
+    siteCheck,
+    siteRead,
     status,
     toasts,
     systemSettings: adapters.systemSettings,
@@ -120,7 +138,8 @@ export function createServices(adapters: Adapters): Services {
       await access.checkAccess();
       await launchConnection.connectToLaunchDevice();
       launchStore.setState({ isLaunched: true });
-      // The first screen does not wait for the history.
+      // The first screen does not wait for the history or the site check.
+      void siteCheck.loadCheck();
       void history.syncHistory();
     },
     dispose() {

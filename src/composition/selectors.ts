@@ -8,6 +8,9 @@ import type { DevicesState } from "@/services/devices/deviceService";
 import type { DiscoveryState } from "@/services/scan/discoveryService";
 import type { ScanState } from "@/services/scan/scanService";
 import type { SettingsState } from "@/services/settingsService";
+import type { SiteCheckState } from "@/services/siteCheck/siteCheckService";
+import type { SiteReadState } from "@/services/siteCheck/siteReadService";
+import type { StorageProblem } from "@/services/storage/storedDocument";
 import { useServices } from "./ServicesContext";
 
 // A component re-renders when its selected value changes, so select the single value that it shows.
@@ -40,6 +43,14 @@ export function useSettings<Value>(selector: (state: SettingsState) => Value): V
   return useStore(useServices().settings.store, selector);
 }
 
+export function useSiteCheck<Value>(selector: (state: SiteCheckState) => Value): Value {
+  return useStore(useServices().siteCheck.store, selector);
+}
+
+export function useSiteRead<Value>(selector: (state: SiteReadState) => Value): Value {
+  return useStore(useServices().siteRead.store, selector);
+}
+
 export function useStatus<Value>(selector: (state: StatusState) => Value): Value {
   return useStore(useServices().status.store, selector);
 }
@@ -58,4 +69,17 @@ export function useAreControlsEnabled(): boolean {
   const isLinkUsable = useConnection(canAcceptCommand);
   const isCommandPending = useCommands(({ pending }) => pending !== null);
   return isLinkUsable && !isCommandPending;
+}
+
+/** Also true while Bluetooth starts up, since a scan follows by itself. */
+export function useIsSearching(): boolean {
+  const isScanning = useScan((state) => state.isScanning);
+  const isStarting = useAccess(({ status }) => status === "checking");
+  return isScanning || isStarting;
+}
+
+export function useStorageProblem(): StorageProblem | null {
+  const devicesProblem = useDevices(({ storageProblem }) => storageProblem);
+  const settingsProblem = useSettings(({ storageProblem }) => storageProblem);
+  return devicesProblem ?? settingsProblem;
 }

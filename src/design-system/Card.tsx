@@ -13,12 +13,11 @@ export function Divider(): ReactElement {
   return <View style={styles.divider} />;
 }
 
-/** A card of rows, with a divider between each two. */
-export function ListCard({ children }: { children: ReactNode }): ReactElement {
-  const styles = useStyles();
+/** Rows with a divider between each two. */
+export function RowList({ children }: { children: ReactNode }): ReactElement {
   const rows = Children.toArray(children).filter(isValidElement);
   return (
-    <View style={[styles.card, styles.listCard]}>
+    <View>
       {rows.map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <Divider />}
@@ -26,6 +25,15 @@ export function ListCard({ children }: { children: ReactNode }): ReactElement {
         </Fragment>
       ))}
     </View>
+  );
+}
+
+export function ListCard({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Card style={styles.listCard}>
+      <RowList>{children}</RowList>
+    </Card>
   );
 }
 

@@ -17,6 +17,7 @@ export function createThemedStyles<
   Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>,
 >(buildStyles: (colors: Palette) => Styles): () => Styles {
   const stylesByTheme = { light: buildStyles(PALETTES.light), dark: buildStyles(PALETTES.dark) };
+  // biome-ignore lint/correctness/noComponentHookFactories: called at module scope only, so each hook has a stable identity.
   return function useStyles() {
     return stylesByTheme[use(ThemeContext)];
   };

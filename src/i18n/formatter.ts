@@ -12,13 +12,21 @@ const AGE_UNITS = [
 
 type AgeUnit = (typeof AGE_UNITS)[number]["unit"] | "seconds";
 
+function findAgeUnit(ageSeconds: number): { unit: AgeUnit; seconds: number } {
+  return AGE_UNITS.find(({ seconds }) => ageSeconds >= seconds) ?? { unit: "seconds", seconds: 1 };
+}
+
 /** Returns `ageSeconds` as a whole count of the largest unit that fits. */
 export function splitAge(ageSeconds: number): { count: number; unit: AgeUnit } {
-  const { unit, seconds } = AGE_UNITS.find((entry) => ageSeconds >= entry.seconds) ?? {
-    unit: "seconds",
-    seconds: 1,
-  };
+  const { unit, seconds } = findAgeUnit(ageSeconds);
   return { count: Math.floor(ageSeconds / seconds), unit };
+}
+
+/** Returns the smallest age that has the same text as `ageSeconds`. */
+export function roundAge(ageSeconds: number): number {
+  if (ageSeconds < JUST_NOW_SECONDS) return 0;
+  const { seconds } = findAgeUnit(ageSeconds);
+  return Math.floor(ageSeconds / seconds) * seconds;
 }
 
 /** Readings are passed in the frame's units, and temperatures come out in the user's. */
@@ -26,6 +34,7 @@ export interface Formatter {
   formatNumber(value: number, fractionDigits: 0 | 1): string;
   formatReadingValue(name: ReadingName, value: number): string;
   getReadingUnit(name: ReadingName): string;
+  getSpokenUnit(name: ReadingName): string;
   /** Returns the value with its unit symbol, such as "229.4 V". */
   formatReading(name: ReadingName, value: number): string;
   /** Returns the value with its unit in words, for a screen reader. */
@@ -101,6 +110,7 @@ export function createFormatter({
     formatTime,
     formatDate,
     getReadingUnit: (name) => units[name],
+    getSpokenUnit: (name) => spokenUnits[name],
     formatReading: (name, value) => `${formatReadingValue(name, value)} ${units[name]}`,
     formatSpokenReading: (name, value) => `${formatReadingValue(name, value)} ${spokenUnits[name]}`,
     formatRssi: (rssi) => `${formatNumber(rssi, 0)} dBm`,

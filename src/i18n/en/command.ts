@@ -38,22 +38,22 @@ export const command = {
       action: "Continue",
     },
     generatorSupplying: {
-      title: "Stop the generator?",
+      title: "Stop the generator on {{name}}?",
       body: "The generator is the active source. Everything this unit supplies may lose power.",
       action: "Stop generator",
     },
     inverterSupplying: {
-      title: "Turn off the inverter?",
+      title: "Turn off the inverter on {{name}}?",
       body: "Solar is the active source and needs the inverter. Everything this unit supplies may lose power.",
       action: "Turn off inverter",
     },
     generatorStale: {
-      title: "Stop the generator?",
+      title: "Stop the generator on {{name}}?",
       body: "The readings are out of date, so the generator may be the active source. Everything this unit supplies may lose power.",
       action: "Stop generator",
     },
     inverterStale: {
-      title: "Turn off the inverter?",
+      title: "Turn off the inverter on {{name}}?",
       body: "The readings are out of date, so Solar may be the active source. Everything this unit supplies may lose power.",
       action: "Turn off inverter",
     },

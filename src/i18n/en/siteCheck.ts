@@ -1,7 +1,6 @@
 export const siteCheck = {
   title: "Site check",
   started: "Started {{time}}",
-  loading: "Loading the site check",
   unitsChecked: "Units checked",
   ofTotal: "of {{total}}",
   readAll: "Read all",
@@ -21,7 +20,6 @@ export const siteCheck = {
   pairing: "Waiting for pairing",
   skip: "Skip",
   skipped: "Skipped",
-  notRead: "Not read",
   noFault: "No fault",
   resetAt: "reset {{time}}",
   exclude: "Exclude {{name}}",
@@ -29,7 +27,6 @@ export const siteCheck = {
   newCheck: "New check",
   newCheckTitle: "Start a new check?",
   newCheckBody: "The results of this check are deleted. Trends and Activity stay.",
-  emptyTitle: "No units found",
   notSavedTitle: "This check isn't being saved",
   notSavedBody: "It lasts until you close Busbar. Free up some storage, or start a new check.",
 } as const;

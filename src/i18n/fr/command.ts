@@ -41,22 +41,22 @@ export const command: Translation<typeof english> = {
       action: "Continuer",
     },
     generatorSupplying: {
-      title: "Arrêter le groupe\u00A0?",
+      title: "Arrêter le groupe de {{name}}\u00A0?",
       body: "Le groupe électrogène est la source active. Tout ce que cet appareil alimente peut être coupé.",
       action: "Arrêter le groupe",
     },
     inverterSupplying: {
-      title: "Arrêter l’onduleur\u00A0?",
+      title: "Arrêter l’onduleur de {{name}}\u00A0?",
       body: "Le solaire est la source active et a besoin de l’onduleur. Tout ce que cet appareil alimente peut être coupé.",
       action: "Arrêter l’onduleur",
     },
     generatorStale: {
-      title: "Arrêter le groupe\u00A0?",
+      title: "Arrêter le groupe de {{name}}\u00A0?",
       body: "Les relevés sont anciens\u00A0: le groupe est peut-être la source active. Tout ce que cet appareil alimente peut être coupé.",
       action: "Arrêter le groupe",
     },
     inverterStale: {
-      title: "Arrêter l’onduleur\u00A0?",
+      title: "Arrêter l’onduleur de {{name}}\u00A0?",
       body: "Les relevés sont anciens\u00A0: le solaire est peut-être la source active. Tout ce que cet appareil alimente peut être coupé.",
       action: "Arrêter l’onduleur",
     },

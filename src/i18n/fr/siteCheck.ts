@@ -4,7 +4,6 @@ import type { Translation } from "../translation";
 export const siteCheck: Translation<typeof english> = {
   title: "Contrôle de site",
   started: "Début {{time}}",
-  loading: "Chargement du contrôle de site",
   unitsChecked: "Appareils contrôlés",
   ofTotal: "sur {{total}}",
   readAll: "Tout lire",
@@ -24,7 +23,6 @@ export const siteCheck: Translation<typeof english> = {
   pairing: "Association en attente",
   skip: "Passer",
   skipped: "Passé",
-  notRead: "Non lu",
   noFault: "Aucun défaut",
   resetAt: "redémarré {{time}}",
   exclude: "Exclure {{name}}",
@@ -33,7 +31,6 @@ export const siteCheck: Translation<typeof english> = {
   newCheckTitle: "Commencer un nouveau contrôle\u00A0?",
   newCheckBody:
     "Les résultats de ce contrôle sont supprimés. Les courbes et l’activité sont conservées.",
-  emptyTitle: "Aucun appareil trouvé",
   notSavedTitle: "Ce contrôle n’est pas enregistré",
   notSavedBody:
     "Il dure jusqu’à la fermeture de Busbar. Libérez de l’espace, ou commencez un nouveau contrôle.",

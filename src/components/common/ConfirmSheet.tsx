@@ -1,0 +1,44 @@
+import type { ReactElement, ReactNode } from "react";
+import { AppText } from "@/design-system/AppText";
+import { Button } from "@/design-system/Button";
+import type { IconName } from "@/design-system/Icon";
+import { IconTile } from "@/design-system/IconTile";
+import { Sheet, SheetHeading } from "@/design-system/Sheet";
+import { useLocale } from "@/i18n/LocaleProvider";
+
+interface ConfirmSheetProps {
+  icon: IconName;
+  title: string;
+  caption?: string;
+  body: string;
+  actionLabel: string;
+  onConfirm(): void;
+  onCancel(): void;
+  /** Replaces the confirm button. */
+  children?: ReactNode;
+}
+
+/** Asks before a destructive action, naming its subject and its consequence. */
+export function ConfirmSheet({
+  icon,
+  title,
+  caption,
+  body,
+  actionLabel,
+  onConfirm,
+  onCancel,
+  children,
+}: ConfirmSheetProps): ReactElement {
+  const { t } = useLocale();
+  return (
+    <Sheet label={title} onClose={onCancel}>
+      <IconTile isRound icon={icon} color="critical" background="criticalTint" />
+      <SheetHeading title={title} caption={caption} />
+      <AppText variant="body" color="secondaryText">
+        {body}
+      </AppText>
+      {children ?? <Button variant="destructive" label={actionLabel} onPress={onConfirm} />}
+      <Button variant="outline" label={t("common.cancel")} onPress={onCancel} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,44 @@
+import { type ReactElement, useState } from "react";
+import { StyleSheet } from "react-native";
+import { useServices } from "@/composition/ServicesContext";
+import { useDisplayName } from "@/composition/selectors";
+import { Button } from "@/design-system/Button";
+import { IconButton } from "@/design-system/IconButton";
+import { ScreenHeader } from "@/design-system/ScreenHeader";
+import { useIsCompactLayout } from "@/design-system/theme";
+import { SIZE } from "@/design-system/tokens";
+import type { DeviceIdentity } from "@/domain/device";
+import { useLocale } from "@/i18n/LocaleProvider";
+import { ConnectionCaption } from "../connection/ConnectionCaption";
+import { DeviceMenu } from "../deviceMenu/DeviceMenu";
+
+export function DeviceHeader({ device }: { device: DeviceIdentity }): ReactElement {
+  const { t } = useLocale();
+  const { connection } = useServices();
+  const isCompact = useIsCompactLayout();
+  const name = useDisplayName(device);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const disconnectAction = { label: t("connection.disconnect"), onPress: connection.disconnect };
+
+  return (
+    <>
+      <ScreenHeader title={name} caption={<ConnectionCaption />}>
+        {isCompact ? (
+          <IconButton icon="link-off" {...disconnectAction} />
+        ) : (
+          <Button isSmall variant="surface" style={styles.pill} {...disconnectAction} />
+        )}
+        <IconButton
+          icon="more-vert"
+          label={t("device.menu.title")}
+          onPress={() => setIsMenuOpen(true)}
+        />
+      </ScreenHeader>
+      {isMenuOpen && (
+        <DeviceMenu device={device} isCurrentDevice onClose={() => setIsMenuOpen(false)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ pill: { borderRadius: SIZE.touchTarget / 2 } });

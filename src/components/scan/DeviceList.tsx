@@ -1,0 +1,82 @@
+import type { ReactElement } from "react";
+import { RefreshControl, StyleSheet } from "react-native";
+import { useShallow } from "zustand/react/shallow";
+import { useServices } from "@/composition/ServicesContext";
+import { useDevices, useDiscovery, useScan } from "@/composition/selectors";
+import { ScreenList } from "@/design-system/ScreenList";
+import { SectionLabel } from "@/design-system/SectionLabel";
+import { useColors } from "@/design-system/theme";
+import { useLocale } from "@/i18n/LocaleProvider";
+import { DiscoveredRow } from "./DiscoveredRow";
+import { NotInRangeRow } from "./NotInRangeRow";
+import { ScanEmptyState } from "./ScanEmptyState";
+import { ScanErrorBanner } from "./ScanErrorBanner";
+import { buildScanItems, matchesFilter, type ScanItem, type TypeFilter } from "./scanItems";
+
+export function DeviceList({ filter }: { filter: TypeFilter }): ReactElement {
+  const { t } = useLocale();
+  const colors = useColors();
+  const { discovery, scan } = useServices();
+  const remembered = useDevices((state) => state.remembered);
+  const hasCompletedScan = useScan((state) => state.hasCompletedScan);
+  const hasError = useScan(({ error }) => error !== null);
+  const discoveredIds = useDiscovery(
+    useShallow(({ orderedIds, devices }) =>
+      orderedIds.filter((id) => matchesFilter(filter, devices.get(id)?.type)),
+    ),
+  );
+  const notInRangeDevices = [...remembered.values()].filter(
+    ({ id, type }) =>
+      hasCompletedScan && matchesFilter(filter, type) && !discoveredIds.includes(id),
+  );
+  const isEmpty = discoveredIds.length === 0;
+
+  function renderItem({ item }: { item: ScanItem }): ReactElement {
+    switch (item.kind) {
+      case "section":
+        return <SectionLabel>{t(`scan.section.${item.section}`)}</SectionLabel>;
+      case "discovered":
+        return <DiscoveredRow deviceId={item.deviceId} />;
+      case "notInRange":
+        return <NotInRangeRow device={item.device} />;
+    }
+  }
+
+  const holdRows = (): void => discovery.setListTouched(true);
+  const releaseRows = (): void => discovery.setListTouched(false);
+
+  return (
+    <ScreenList
+      testID="device-list"
+      data={buildScanItems(discoveredIds, remembered, notInRangeDevices)}
+      renderItem={renderItem}
+      ListHeaderComponent={
+        hasError || isEmpty ? (
+          <>
+            <ScanErrorBanner />
+            {isEmpty && <ScanEmptyState filter={filter} />}
+          </>
+        ) : undefined
+      }
+      ListHeaderComponentStyle={isEmpty && styles.emptyHeader}
+      // The header shows the spinner. A pinned refresh control would move every row when the scan ends.
+      refreshControl={
+        <RefreshControl
+          refreshing={false}
+          onRefresh={scan.refreshScan}
+          tintColor={colors.text}
+          colors={[colors.text]}
+          progressBackgroundColor={colors.surface}
+        />
+      }
+      // A scroll cancels the touch, so its drag events take over.
+      onTouchStart={holdRows}
+      onTouchEnd={releaseRows}
+      onTouchCancel={releaseRows}
+      onScrollBeginDrag={holdRows}
+      onScrollEndDrag={releaseRows}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ emptyHeader: { flexGrow: 1 } });

@@ -1,0 +1,111 @@
+import type { ReactElement } from "react";
+import { Text, View } from "react-native";
+import { useServices } from "@/composition/ServicesContext";
+import { useAccess, useSiteRead } from "@/composition/selectors";
+import { AppText } from "@/design-system/AppText";
+import { Button } from "@/design-system/Button";
+import type { ColorName } from "@/design-system/palette";
+import { createThemedStyles, useColors } from "@/design-system/theme";
+import { LIMITED_FONT_SCALE, RADIUS, SPACE, TYPOGRAPHY } from "@/design-system/tokens";
+import { getUnitGroup, type SiteUnit } from "@/domain/siteCheck";
+import { useLocale } from "@/i18n/LocaleProvider";
+import { ReadProgress } from "./ReadProgress";
+
+/** Above this count the segments are too narrow for gaps. */
+const MAX_SPACED_SEGMENT_COUNT = 24;
+
+function hasFault(unit: SiteUnit): boolean {
+  return getUnitGroup(unit) === "attention" && unit.result?.faultCode !== 0;
+}
+
+function getSegmentColor(unit: SiteUnit): ColorName {
+  const group = getUnitGroup(unit);
+  if (group === "attention") return hasFault(unit) ? "critical" : "warningIndicator";
+  return group === "checked" ? "success" : "surfaceVariant";
+}
+
+export function SiteSummaryCard({ units }: { units: readonly SiteUnit[] }): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const { t } = useLocale();
+  const { siteRead } = useServices();
+  const progress = useSiteRead((state) => state.progress);
+  const isBluetoothReady = useAccess(({ status }) => status === "ready");
+  const includedUnits = units.filter(({ isExcluded }) => !isExcluded);
+  const checkedCount = includedUnits.filter((unit) => getUnitGroup(unit) !== "toCheck").length;
+  const faultCount = includedUnits.filter(hasFault).length;
+
+  return (
+    <View style={styles.card}>
+      <View style={styles.countRow}>
+        <View accessible>
+          <AppText variant="label" color="secondaryText">
+            {t("siteCheck.unitsChecked")}
+          </AppText>
+          <AppText variant="primaryReading" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+            {checkedCount}
+            <Text
+              style={TYPOGRAPHY.primaryUnit}
+            >{` ${t("siteCheck.ofTotal", { total: includedUnits.length })}`}</Text>
+          </AppText>
+        </View>
+        {progress ? (
+          <Button
+            isSmall
+            variant="outline"
+            label={t("common.cancel")}
+            onPress={siteRead.cancelReading}
+            style={styles.button}
+          />
+        ) : (
+          <Button
+            isSmall
+            label={t("siteCheck.readAll")}
+            isDisabled={!isBluetoothReady || includedUnits.length === 0}
+            onPress={siteRead.readAllUnits}
+            style={styles.button}
+          />
+        )}
+      </View>
+      <View
+        style={[
+          styles.segments,
+          includedUnits.length <= MAX_SPACED_SEGMENT_COUNT && styles.spacedSegments,
+        ]}
+      >
+        {includedUnits.map((unit) => (
+          <View
+            key={unit.device.id}
+            style={[styles.segment, { backgroundColor: colors[getSegmentColor(unit)] }]}
+          />
+        ))}
+      </View>
+      {progress ? (
+        <ReadProgress {...progress} />
+      ) : (
+        <AppText variant="detail" color={faultCount > 0 ? "critical" : "secondaryText"}>
+          {faultCount > 0 ? t("siteCheck.faults", { count: faultCount }) : t("siteCheck.readOnly")}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: {
+    gap: SPACE.gap,
+    padding: SPACE.gutter,
+    borderRadius: RADIUS.sheet,
+    backgroundColor: colors.surface,
+  },
+  countRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "flex-end",
+    justifyContent: "space-between",
+  },
+  button: { marginBottom: 8 },
+  segments: { height: 8, flexDirection: "row" },
+  spacedSegments: { gap: 4 },
+  segment: { flex: 1, borderRadius: 4 },
+}));

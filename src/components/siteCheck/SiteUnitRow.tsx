@@ -1,0 +1,93 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { useServices } from "@/composition/ServicesContext";
+import { useDiscovery, useDisplayName, useSiteRead } from "@/composition/selectors";
+import { AppText } from "@/design-system/AppText";
+import { Icon } from "@/design-system/Icon";
+import { IconButton } from "@/design-system/IconButton";
+import { Spinner } from "@/design-system/Spinner";
+import { Touchable } from "@/design-system/Touchable";
+import { createThemedStyles } from "@/design-system/theme";
+import { RADIUS, SIZE } from "@/design-system/tokens";
+import { getIdSuffix } from "@/domain/device";
+import type { SiteUnit } from "@/domain/siteCheck";
+import { useLocale } from "@/i18n/LocaleProvider";
+import { joinCaption } from "../common/captions";
+import { DeviceSummary } from "../common/DeviceSummary";
+import { getUnitCaption, getUnitStatus, type UnitStatus } from "./unitStatus";
+
+function ExclusionButton({ unit: { device, isExcluded } }: { unit: SiteUnit }): ReactElement {
+  const { t } = useLocale();
+  const { siteCheck } = useServices();
+  const name = `${useDisplayName(device)} ${getIdSuffix(device.id)}`;
+  return (
+    <IconButton
+      icon={isExcluded ? "add-circle-outline" : "remove-circle-outline"}
+      color="secondaryText"
+      label={t(isExcluded ? "siteCheck.include" : "siteCheck.exclude", { name })}
+      onPress={() => siteCheck.updateUnit(device.id, { isExcluded: !isExcluded })}
+    />
+  );
+}
+
+export function SiteUnitRow({ unit }: { unit: SiteUnit }): ReactElement {
+  const styles = useStyles();
+  const locale = useLocale();
+  const { t, format } = locale;
+  const { connection } = useServices();
+  const { device, isExcluded, result } = unit;
+  const isRunning = useSiteRead(({ progress }) => progress !== null);
+  const isBeingRead = useSiteRead(({ progress }) => progress?.device.id === device.id);
+  const rssi = useDiscovery(({ devices }) =>
+    result ? null : (devices.get(device.id)?.rssi ?? null),
+  );
+
+  const untriedStatus: UnitStatus = {
+    text: t(isRunning ? "siteCheck.queued" : "siteCheck.tapToConnect"),
+    color: "secondaryText",
+  };
+  const status: UnitStatus = isBeingRead
+    ? { text: t("siteCheck.reading"), color: "text" }
+    : (getUnitStatus(locale, unit) ?? untriedStatus);
+
+  return (
+    <View style={styles.row}>
+      <Touchable
+        disabled={isRunning}
+        onPress={() => connection.connect({ ...device, rssi })}
+        style={styles.summary}
+      >
+        <DeviceSummary device={device} isMuted={isExcluded}>
+          <AppText variant="caption" color="secondaryText">
+            {joinCaption(getUnitCaption(locale, unit), rssi !== null && format.formatRssi(rssi))}
+          </AppText>
+          {!isExcluded && (
+            <View style={styles.status}>
+              {status.icon && <Icon name={status.icon} size={18} color={status.color} />}
+              <AppText variant="caption" color={status.color} style={styles.statusText}>
+                {status.text}
+              </AppText>
+            </View>
+          )}
+        </DeviceSummary>
+      </Touchable>
+      <View style={styles.trailing}>
+        {isBeingRead && <Spinner label={t("siteCheck.reading")} />}
+        {!isRunning && <ExclusionButton unit={unit} />}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+  },
+  summary: { flex: 1, marginRight: -12 },
+  status: { flexDirection: "row", gap: 4 },
+  statusText: { flex: 1 },
+  trailing: { width: SIZE.touchTarget, marginRight: 4, alignItems: "center" },
+}));

@@ -1,0 +1,154 @@
+import { z } from "zod/v3";
+import { createStore, type StoreApi } from "zustand/vanilla";
+import type { PendingCommand } from "@/domain/command";
+import { GREY_OUT_AFTER_MS } from "@/domain/discovery";
+import type { Unsubscribe } from "@/domain/ports/platform";
+import type { KeyValueStorage } from "@/domain/ports/storage";
+import {
+  createSiteUnit,
+  createUnitResult,
+  type SiteCheck,
+  type SiteUnit,
+  siteUnitSchema,
+} from "@/domain/siteCheck";
+import type { CommandService } from "../commands/commandService";
+import type { ConnectionService } from "../connection/connectionService";
+import type { StatusService } from "../connection/statusService";
+import type { DeviceService } from "../devices/deviceService";
+import type { DiscoveryService } from "../scan/discoveryService";
+import { createStoredDocument } from "../storage/storedDocument";
+
+const SITE_CHECK_KEY = "busbar.siteCheck";
+
+const storedCheckSchema = z
+  .object({ startedAt: z.number(), units: z.array(z.unknown()) })
+  .nullable();
+
+export interface SiteCheckState {
+  isLoaded: boolean;
+  /** Null until the first unit is found. */
+  check: SiteCheck | null;
+  isSaveFailed: boolean;
+}
+
+/** Holds the current site check. A connection that the user opens by hand also checks its unit. */
+export interface SiteCheckService {
+  store: StoreApi<SiteCheckState>;
+  loadCheck(): Promise<void>;
+  /** Adds each unit that a scan finds until stopped, and starts a check if there is none. */
+  collectFoundUnits(): Unsubscribe;
+  /** Does nothing for a unit outside the check. */
+  updateUnit(deviceId: string, changes: Partial<SiteUnit>): void;
+  clearCheck(): Promise<void>;
+}
+
+interface SiteCheckDependencies {
+  storage: KeyValueStorage;
+  commands: CommandService;
+  connection: ConnectionService;
+  devices: DeviceService;
+  discovery: DiscoveryService;
+  status: StatusService;
+}
+
+export function createSiteCheckService({
+  storage,
+  commands,
+  connection,
+  devices,
+  discovery,
+  status,
+}: SiteCheckDependencies): SiteCheckService {
+  const store = createStore<SiteCheckState>(() => ({
+    isLoaded: false,
+    check: null,
+    isSaveFailed: false,
+  }));
+  const document = createStoredDocument({
+    storage,
+    key: SITE_CHECK_KEY,
+    schema: storedCheckSchema,
+    emptyData: null,
+  });
+  /** Unit records that failed validation. Every save writes them back unchanged. */
+  let damagedUnits: unknown[] = [];
+
+  async function saveCheck(check: SiteCheck | null): Promise<void> {
+    store.setState({ check });
+    const isSaved = await document.saveData(
+      () => check && { ...check, units: [...check.units, ...damagedUnits] },
+    );
+    store.setState({ isSaveFailed: !isSaved });
+  }
+
+  function updateUnit(deviceId: string, changes: Partial<SiteUnit>): void {
+    const { check } = store.getState();
+    if (!check?.units.some(({ device }) => device.id === deviceId)) return;
+    const units = check.units.map((unit) =>
+      unit.device.id === deviceId ? { ...unit, ...changes } : unit,
+    );
+    void saveCheck({ ...check, units });
+  }
+
+  function addFoundUnits(): void {
+    const { isLoaded, check } = store.getState();
+    const { devices: discovered, updatedAt } = discovery.store.getState();
+    const units = check?.units ?? [];
+    const knownIds = new Set(units.map(({ device }) => device.id));
+    // A greyed-out row may belong to the previous site.
+    const newUnits = [...discovered.values()]
+      .filter(({ id, lastSeen }) => !knownIds.has(id) && updatedAt - lastSeen < GREY_OUT_AFTER_MS)
+      .map(createSiteUnit);
+    if (!isLoaded || newUnits.length === 0) return;
+    void saveCheck({ startedAt: check?.startedAt ?? Date.now(), units: [...units, ...newUnits] });
+  }
+
+  async function clearCheck(): Promise<void> {
+    damagedUnits = [];
+    await document.eraseDamagedData();
+    await saveCheck(null);
+  }
+
+  function recordReset(command: PendingCommand): void {
+    if (command.op === "reset") updateUnit(command.device.id, { lastResetAt: command.sentAt });
+  }
+
+  connection.store.subscribe((current, previous) => {
+    const wasReady = previous.state === "ready" && previous.mode === "control";
+    const deviceStatus = status.store.getState().status;
+    // The last frame of a link is recorded, so that a fault which the installer cleared shows as cleared.
+    if (wasReady && current.state !== "ready" && previous.device && deviceStatus) {
+      updateUnit(previous.device.id, { result: createUnitResult(deviceStatus), failure: null });
+    }
+  });
+  commands.events.on("settled", ({ command, outcome }) => {
+    if (outcome.state === "acked") recordReset(command);
+  });
+  commands.events.on("lateAck", recordReset);
+  devices.events.on("forgotten", ({ deviceId }) =>
+    updateUnit(deviceId, { result: null, failure: null, lastResetAt: null }),
+  );
+  devices.events.on("allForgotten", () => void clearCheck());
+
+  return {
+    store,
+    updateUnit,
+    clearCheck,
+    async loadCheck() {
+      document.loadData(await storage.readItems([SITE_CHECK_KEY]).catch(() => null));
+      const stored = document.getData();
+      const records = stored?.units ?? [];
+      const units = records.flatMap((record) => siteUnitSchema.safeParse(record).data ?? []);
+      damagedUnits = records.filter((record) => !siteUnitSchema.safeParse(record).success);
+      store.setState({
+        isLoaded: true,
+        check: stored && { ...stored, units },
+        isSaveFailed: document.getProblem() !== null,
+      });
+    },
+    collectFoundUnits() {
+      addFoundUnits();
+      return discovery.store.subscribe(addFoundUnits);
+    },
+  };
+}
