@@ -1,9 +1,57 @@
-import type { ReactElement } from "react";
-import { BackHeader } from "@/components/common/BackHeader";
-import { Screen } from "@/design-system/Screen";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import { type ReactElement, useLayoutEffect } from "react";
+import {
+  HistoryHeader,
+  HistoryProblemBanner,
+  HistoryUnavailable,
+} from "@/components/activity/HistoryFrame";
+import type { RouteParams } from "@/components/common/routes";
+import { TrendCharts } from "@/components/trends/TrendCharts";
+import { useHistory, useTrend } from "@/composition/historySelectors";
+import { OptionGroup } from "@/design-system/OptionGroup";
+import { Screen, ScreenScrollView } from "@/design-system/Screen";
+import { TREND_RANGES } from "@/domain/history/trend";
 import { useLocale } from "@/i18n/LocaleProvider";
 
-export function TrendsScreen(): ReactElement {
+function LoadedTrends({ device, reading }: RouteParams["Trends"]): ReactElement {
   const { t } = useLocale();
-  return <Screen header={<BackHeader title={t("common.trends")} />}>{null}</Screen>;
+  const { range, trend, selectRange } = useTrend(device.id);
+  const header = (
+    <>
+      <HistoryHeader title={t("common.trends")} device={device} />
+      <OptionGroup
+        appearance="segments"
+        label={t("history.trends.period")}
+        options={TREND_RANGES.map((value) => ({
+          value,
+          label: t(`history.trends.range.${value}`),
+        }))}
+        selectedValue={range}
+        onSelect={selectRange}
+      />
+    </>
+  );
+  return (
+    <Screen header={header}>
+      <ScreenScrollView>
+        <HistoryProblemBanner deviceId={device.id} />
+        <TrendCharts deviceId={device.id} trend={trend} firstReading={reading} />
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+export function TrendsScreen({
+  route,
+  navigation,
+}: NativeStackScreenProps<RouteParams, "Trends">): ReactElement {
+  const { t } = useLocale();
+  const { device, reading } = route.params;
+  const isLoaded = useHistory(({ loadState }) => loadState === "ready");
+
+  // From iOS 26 a swipe anywhere goes back, which would take the drag from a chart. The edge still does.
+  useLayoutEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
+
+  if (!isLoaded) return <HistoryUnavailable title={t("common.trends")} device={device} />;
+  return <LoadedTrends key={device.id} device={device} reading={reading} />;
 }

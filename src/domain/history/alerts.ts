@@ -1,3 +1,4 @@
+import { getNotice } from "../notices";
 import { type DeviceStatus, getReading } from "../status";
 import { getReadingSeverity, type Severity } from "../thresholds";
 
@@ -17,12 +18,14 @@ export const NORMAL_ALERT_LEVELS: AlertLevels = {
 /** Added to a value before it may lower a level, so that noise around a threshold logs one event. */
 const HYSTERESIS_OFFSETS: Record<AlertReading, number> = { vout: -10, tempC: 3, batteryPct: -3 };
 
-function getSeverity(reading: AlertReading, value: number): Severity {
-  if (reading === "vout") return value <= 0 ? "critical" : "normal";
-  return getReadingSeverity(reading, value);
+function getSeverity(reading: AlertReading, value: number, status: DeviceStatus): Severity {
+  if (reading !== "vout") return getReadingSeverity(reading, value);
+  // An inverter or pump that is switched off has no output by design.
+  const hasNoOutput = status.type === "SAC" && getNotice({ ...status, vout: value }) === "noOutput";
+  return hasNoOutput ? "critical" : "normal";
 }
 
-export function isMoreSevere(level: Severity, otherLevel: Severity): boolean {
+function isMoreSevere(level: Severity, otherLevel: Severity): boolean {
   return SEVERITIES.indexOf(level) > SEVERITIES.indexOf(otherLevel);
 }
 
@@ -33,11 +36,10 @@ export function getAlertLevel(
   currentLevel: Severity,
 ): Severity {
   const value = getReading(status, reading);
-  // An inverter or pump that is switched off has no output by design.
-  if (value === null || (reading === "vout" && status.type !== "SAC")) return currentLevel;
+  if (value === null) return currentLevel;
 
-  const risingLevel = getSeverity(reading, value);
+  const risingLevel = getSeverity(reading, value, status);
   if (!isMoreSevere(currentLevel, risingLevel)) return risingLevel;
-  const fallingLevel = getSeverity(reading, value + HYSTERESIS_OFFSETS[reading]);
+  const fallingLevel = getSeverity(reading, value + HYSTERESIS_OFFSETS[reading], status);
   return isMoreSevere(currentLevel, fallingLevel) ? fallingLevel : currentLevel;
 }

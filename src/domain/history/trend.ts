@@ -176,3 +176,9 @@ export function findIntervalAt<Item extends Interval>(
   }
   return nearest;
 }
+
+/** Returns whether the shorter `range` holds all the readings of `trend`. */
+export function isWithinRange({ series, end }: Trend, range: TrendRange): boolean {
+  const rangeStart = end - RANGE_SCALES[range].durationMs;
+  return series.every(({ columns }) => columns.every(({ start }) => start >= rangeStart));
+}

@@ -1,4 +1,126 @@
 import type { history as english } from "../en/history";
 import type { Translation } from "../translation";
 
-export const history: Translation<typeof english> = {};
+export const history: Translation<typeof english> = {
+  loading: "Chargement de l’historique",
+  loadFailed: {
+    title: "Historique illisible",
+    body: "Le stockage du téléphone n’a pas répondu. Rien n’a été supprimé, et les commandes fonctionnent toujours.",
+    action: "Réessayer",
+  },
+  saveFailed: {
+    title: "Historique non enregistré",
+    body: "Libérez de l’espace, sinon les derniers relevés seront perdus à la fermeture de Busbar.",
+  },
+  damaged: {
+    title: "Historique en partie endommagé",
+    body: "Ce qui est lisible est affiché. Effacez la partie endommagée pour que tout soit de nouveau enregistré.",
+    action: "Effacer cette partie",
+  },
+  newerFormat: {
+    title: "Enregistré par une version plus récente",
+    body: "Mettez Busbar à jour pour voir tout l’historique de cet appareil.",
+  },
+  duration: {
+    seconds: "{{seconds}}\u00A0s",
+    minutes: "{{minutes}}\u00A0min",
+    hours: "{{hours}}\u00A0h",
+    hoursAndMinutes: "{{hours}}\u00A0h {{minutes}}\u00A0min",
+  },
+  trends: {
+    period: "Période",
+    range: { fiveMinutes: "5 min", hour: "1 heure", day: "24 heures" },
+    emptyTitle: "Aucun relevé",
+    emptyBody: "Busbar enregistre les relevés de cet appareil pendant la connexion.",
+    noMeasurementsBody:
+      "Cet appareil ne transmet aucune mesure. Ses démarrages et arrêts sont dans Activité.",
+    endsAtLastReading: "Jusqu’au dernier relevé, {{time}}",
+    source: "Source",
+    noReadings: "Aucun relevé",
+    extremes: "min {{min}} · max {{max}}",
+    lastReading: "dernier",
+    chartSummary: "{{reading}} de {{start}} à {{end}}. Minimum {{min}}, maximum {{max}}.",
+    timelineSummary: "Source de {{start}} à {{end}}.",
+  },
+  activity: {
+    filterLabel: "Afficher",
+    filter: {
+      all: "Tout",
+      source: "Source",
+      power: "Marche",
+      commands: "Commandes",
+      alerts: "Alertes",
+    },
+    empty: {
+      all: {
+        title: "Aucune activité",
+        body: "Busbar note les changements, les commandes et les alertes pendant la connexion à cet appareil.",
+      },
+      source: {
+        title: "Aucun changement",
+        body: "L’alimentation n’a pas changé pendant la connexion. Choisissez Tout pour voir le reste.",
+      },
+      commands: {
+        title: "Aucune commande",
+        body: "Les commandes envoyées depuis ce téléphone s’affichent ici avec leur résultat.",
+      },
+      alerts: {
+        title: "Aucune alerte",
+        body: "Ni défaut, ni surchauffe, ni batterie faible pendant la connexion.",
+      },
+    },
+    today: "Aujourd’hui",
+    yesterday: "Hier",
+    notConnected: "Non connecté de {{start}} à {{end}}",
+    notConnectedFor: "Non connecté pendant {{duration}}",
+    notConnectedSince: "Non connecté depuis {{time}}",
+    notConnectedUntil: "Non connecté jusqu’à {{time}}",
+    noReadings: "Aucun relevé de {{start}} à {{end}}",
+    connected: "Connecté",
+    fromPhone: "Depuis ce téléphone",
+    onUnit: "Constaté sur l’appareil",
+    foundSince: "Survenu après {{time}}",
+    foundOnSource: "Trouvé sur {{source}}",
+    previousSource: "{{wasOnSource}} à {{time}}",
+    changed: {
+      inverter: { on: "Onduleur mis en marche", off: "Onduleur arrêté" },
+      generator: { on: "Groupe démarré", off: "Groupe arrêté" },
+      fan: { on: "Ventilateur mis en marche", off: "Ventilateur arrêté" },
+      alarm: { on: "Alarme activée", off: "Alarme désactivée" },
+      power: { on: "Mis en marche", off: "Mis à l’arrêt" },
+    },
+    request: {
+      source: "Bascule sur {{source}}",
+      inverter: { on: "Démarrage de l’onduleur", off: "Arrêt de l’onduleur" },
+      generator: { on: "Démarrage du groupe", off: "Arrêt du groupe" },
+      fan: { on: "Démarrage du ventilateur", off: "Arrêt du ventilateur" },
+      alarm: { on: "Activation de l’alarme", off: "Désactivation de l’alarme" },
+      power: { on: "Mise en marche", off: "Mise à l’arrêt" },
+    },
+    outcome: {
+      acked: { title: "{{request}}", detail: "Commande acceptée" },
+      lateAck: { title: "{{request}}", detail: "Commande acceptée en retard" },
+      rejected: { title: "{{request}}\u00A0: refus", detail: "L’appareil a refusé le changement" },
+      busy: { title: "{{request}}\u00A0: refus", detail: "L’appareil était occupé" },
+      timeout: { title: "{{request}}\u00A0: sans réponse", detail: "Aucune réponse dans le délai" },
+      unknown: {
+        title: "{{request}}\u00A0: sans confirmation",
+        detail: "Connexion perdue entre-temps",
+      },
+      insecure: { title: "{{request}}\u00A0: échec", detail: "Association sécurisée requise" },
+    },
+    whileOnSource: "Alimenté par {{source}}",
+    faultCleared: "Fin du défaut {{code}}",
+    lasted: "A duré {{duration}}",
+    threshold: {
+      noOutput: "Aucune tension de sortie",
+      outputRestored: "Tension de sortie rétablie",
+      hot: "Appareil chaud",
+      veryHot: "Appareil très chaud",
+      cooling: "Refroidit, mais reste chaud",
+      temperatureNormal: "Température redevenue normale",
+      batteryLow: "Batterie faible",
+      batteryRecovered: "Batterie remontée",
+    },
+  },
+};

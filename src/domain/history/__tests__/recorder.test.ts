@@ -152,7 +152,9 @@ describe("thresholds", () => {
     ["batteryPct", [21], []],
     ["batteryPct", [20, 23, 20], ["critical"]],
     ["batteryPct", [20, 24], ["critical", "normal"]],
-    ["vout", [0, 0.1, 0, 229], ["critical", "normal"]],
+    ["vout", [10], []],
+    ["vout", [9.9, 19.9, 0], ["critical"]],
+    ["vout", [0, 20], ["critical", "normal"]],
   ])("logs for %s values %j the levels %j", (reading, values, expectedLevels) => {
     const { recordFrame, getEvents } = createConnectedRecorder();
     for (const value of values) recordFrame({ [reading]: value });
