@@ -5,6 +5,7 @@ import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import type { ColorName } from "./palette";
 import { CONTENT_COLUMN, useBottomPadding } from "./Screen";
+import { Touchable } from "./Touchable";
 import { createThemedStyles } from "./theme";
 import { DURATION_MS, RADIUS, SIZE, SPACE } from "./tokens";
 import { useAnnouncement } from "./useAnnouncement";
@@ -36,24 +37,24 @@ export function Toast({
   useAnnouncement(detail === undefined ? title : `${title}. ${detail}`);
   return (
     <View style={[CONTENT_COLUMN, styles.container, { bottom }]}>
-      <Animated.View
-        accessible
-        role="alert"
-        entering={TOAST_ENTERING}
-        onTouchEnd={onDismiss}
-        style={[styles.toast, tone === "error" && styles.errorToast]}
-      >
-        <Icon name={icon} color={color} />
-        <View style={styles.text}>
-          <AppText variant="rowTitle" color={color}>
-            {title}
-          </AppText>
-          {detail !== undefined && (
-            <AppText variant="detail" color={color}>
-              {detail}
+      <Animated.View entering={TOAST_ENTERING}>
+        <Touchable
+          role="alert"
+          onPress={() => onDismiss()}
+          style={[styles.toast, tone === "error" && styles.errorToast]}
+        >
+          <Icon name={icon} color={color} />
+          <View style={styles.text}>
+            <AppText variant="rowTitle" color={color}>
+              {title}
             </AppText>
-          )}
-        </View>
+            {detail !== undefined && (
+              <AppText variant="detail" color={color}>
+                {detail}
+              </AppText>
+            )}
+          </View>
+        </Touchable>
       </Animated.View>
     </View>
   );

@@ -24,7 +24,7 @@ export const TYPOGRAPHY = {
     letterSpacing: -2,
     fontVariant: ["tabular-nums"],
   },
-  primaryUnit: { fontFamily: FONTS.extraBold, fontSize: 28, letterSpacing: -1 },
+  primaryUnit: { fontFamily: FONTS.extraBold, fontSize: 28, letterSpacing: 0 },
   reading: {
     fontFamily: FONTS.extraBold,
     fontSize: 30,

@@ -31,7 +31,7 @@ export function LocaleProvider({
   children,
 }: LocaleProviderProps): ReactElement {
   const systemLocales = useLocales();
-  const [{ uses24hourClock }] = useCalendars();
+  const uses24hourClock = useCalendars()[0].uses24hourClock ?? true;
   const systemLanguage =
     systemLocales.map(({ languageCode }) => languageCode).find(isLanguage) ?? "en";
   const language = languageSetting === "auto" ? systemLanguage : languageSetting;

@@ -4,6 +4,9 @@ import type { Translate } from "./translator";
 
 const JUST_NOW_SECONDS = 2;
 
+const CLOCK_24_HOUR = { hour: "2-digit", minute: "2-digit", hourCycle: "h23" } as const;
+const CLOCK_12_HOUR = { hour: "numeric", minute: "2-digit", hourCycle: "h12" } as const;
+
 const AGE_UNITS = [
   { unit: "days", seconds: 86_400 },
   { unit: "hours", seconds: 3600 },
@@ -50,8 +53,7 @@ export interface Formatter {
 interface FormatterOptions {
   t: Translate;
   localeTag: string;
-  /** Null follows the locale's convention. */
-  uses24hourClock: boolean | null;
+  uses24hourClock: boolean;
   tempUnit: TemperatureUnit;
 }
 
@@ -69,8 +71,7 @@ export function createFormatter({
       useGrouping: false,
     }),
   };
-  const clockOptions: Intl.DateTimeFormatOptions =
-    uses24hourClock === null ? {} : { hourCycle: uses24hourClock ? "h23" : "h12" };
+  const clockOptions = uses24hourClock ? CLOCK_24_HOUR : CLOCK_12_HOUR;
   const units = { vin: "V", vout: "V", tempC: `°${tempUnit}`, batteryPct: "%" };
   const spokenUnits = {
     vin: t("common.spokenUnit.volts"),
@@ -90,7 +91,7 @@ export function createFormatter({
     };
   }
 
-  const formatTime = createDateFormatter({ hour: "numeric", minute: "2-digit", ...clockOptions });
+  const formatTime = createDateFormatter(clockOptions);
   const formatDate = createDateFormatter({ weekday: "short", day: "numeric", month: "short" });
 
   function formatNumber(value: number, fractionDigits: 0 | 1): string {

@@ -4,12 +4,14 @@ import { useDisplayName, useIsRemembered } from "@/composition/selectors";
 import { AppText } from "@/design-system/AppText";
 import { Icon } from "@/design-system/Icon";
 import { SPACE } from "@/design-system/tokens";
-import type { DeviceIdentity } from "@/domain/device";
+import { type DeviceIdentity, getIdSuffix } from "@/domain/device";
 import { DeviceBadge } from "./DeviceBadge";
 
 interface DeviceSummaryProps {
   device: DeviceIdentity;
   isMuted?: boolean;
+  /** Shows the id suffix beside the name, where no caption line has room for it. */
+  showsIdSuffix?: boolean;
   /** Caption lines under the name. */
   children: ReactNode;
   trailing?: ReactNode;
@@ -19,6 +21,7 @@ interface DeviceSummaryProps {
 export function DeviceSummary({
   device,
   isMuted = false,
+  showsIdSuffix = false,
   children,
   trailing,
 }: DeviceSummaryProps): ReactElement {
@@ -37,6 +40,11 @@ export function DeviceSummary({
             {name}
           </AppText>
           {isRemembered && <Icon name="star" size={18} color="solarAccent" />}
+          {showsIdSuffix && (
+            <AppText variant="caption" color="secondaryText" style={styles.idSuffix}>
+              {getIdSuffix(device.id)}
+            </AppText>
+          )}
         </View>
         {children}
       </View>
@@ -54,5 +62,6 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1, gap: 1 },
   name: { flexDirection: "row", alignItems: "center", gap: 4 },
+  idSuffix: { marginLeft: 4, flexShrink: 0 },
   nameText: { flexShrink: 1 },
 });

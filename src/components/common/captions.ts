@@ -13,16 +13,19 @@ export function getDeviceCaption(t: Translate, { id, type }: DeviceIdentity): st
   return joinCaption(t(`common.deviceType.${type}`), getIdSuffix(id));
 }
 
-/** Machines run and stop; everything else is on or off. */
-export function getSwitchStateText(
-  t: Translate,
-  type: DeviceType,
-  name: SwitchName,
-  isOn: boolean,
-): string {
-  if (name === "generator" || type === "SAPS")
-    return t(isOn ? "common.state.running" : "common.state.stopped");
-  return t(isOn ? "common.state.on" : "common.state.off");
+export function getSwitchStateText(t: Translate, name: SwitchName, isOn: boolean): string {
+  return name === "generator"
+    ? getRunningText(t, isOn)
+    : t(isOn ? "common.state.on" : "common.state.off");
+}
+
+/** Returns the state of a whole AESB or SAPS: an inverter is on, and a pump runs. */
+export function getPowerStateText(t: Translate, type: DeviceType, isOn: boolean): string {
+  return type === "SAPS" ? getRunningText(t, isOn) : getSwitchStateText(t, "power", isOn);
+}
+
+function getRunningText(t: Translate, isRunning: boolean): string {
+  return t(isRunning ? "common.state.running" : "common.state.stopped");
 }
 
 /** Returns the word that accompanies a threshold colour, or null for a normal reading. */

@@ -4,20 +4,13 @@ import { useAreControlsEnabled, useCommands, useStatus } from "@/composition/sel
 import { Spinner } from "@/design-system/Spinner";
 import { SwitchRow } from "@/design-system/SwitchRow";
 import { useIsCompactLayout } from "@/design-system/theme";
-import type { DeviceType } from "@/domain/device";
 import { getSwitchState, type SwitchName } from "@/domain/status";
 import { useLocale } from "@/i18n/LocaleProvider";
 import { OP_ICONS } from "../common/appearance";
 import { getSwitchStateText } from "../common/captions";
 
 /** Shows the requested state only while its command is pending, and the unit's own at all other times. */
-export function CommandSwitch({
-  type,
-  name,
-}: {
-  type: DeviceType;
-  name: SwitchName;
-}): ReactElement {
+export function CommandSwitch({ name }: { name: SwitchName }): ReactElement {
   const { t } = useLocale();
   const { controls } = useServices();
   const isCompact = useIsCompactLayout();
@@ -25,7 +18,7 @@ export function CommandSwitch({
   const reportedState = useStatus(({ status }) => getSwitchState(status, name) === true);
   const pendingState = useCommands(({ pending }) => (pending?.op === name ? pending.value : null));
   const isPending = pendingState !== null;
-  const stateText = getSwitchStateText(t, type, name, reportedState);
+  const stateText = getSwitchStateText(t, name, reportedState);
 
   return (
     <SwitchRow

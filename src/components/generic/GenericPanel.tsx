@@ -8,7 +8,7 @@ import type { DeviceIdentity } from "@/domain/device";
 import { getReading, getSwitchState, READING_NAMES } from "@/domain/status";
 import { useLocale } from "@/i18n/LocaleProvider";
 import { OP_ICONS } from "../common/appearance";
-import { getSwitchStateText } from "../common/captions";
+import { getPowerStateText } from "../common/captions";
 import { CommandSwitch } from "../controls/CommandSwitch";
 import { ReadingTiles } from "../readings/ReadingTiles";
 import { BatteryCard } from "./BatteryCard";
@@ -35,13 +35,13 @@ export function GenericPanel({ device }: { device: DeviceIdentity }): ReactEleme
       <ReadingTiles device={device} names={tileNames} />
       <ListCard>
         {hasPowerControl ? (
-          <CommandSwitch type={device.type} name="power" />
+          <CommandSwitch name="power" />
         ) : (
           <ListRow
             icon={OP_ICONS.power}
             title={t("device.monitorOnly")}
             detail={t("device.monitorOnlyDetail")}
-            value={getSwitchStateText(t, device.type, "power", isOn)}
+            value={getPowerStateText(t, device.type, isOn)}
           />
         )}
       </ListCard>

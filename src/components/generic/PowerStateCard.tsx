@@ -7,7 +7,7 @@ import { useIsCompactLayout } from "@/design-system/theme";
 import type { DeviceType } from "@/domain/device";
 import { useLocale } from "@/i18n/LocaleProvider";
 import { DEVICE_APPEARANCE } from "../common/appearance";
-import { getSwitchStateText, joinCaption } from "../common/captions";
+import { getPowerStateText, joinCaption } from "../common/captions";
 import { PrimaryCard } from "../readings/PrimaryCard";
 
 export function PowerStateCard({ type, isOn }: { type: DeviceType; isOn: boolean }): ReactElement {
@@ -33,7 +33,7 @@ export function PowerStateCard({ type, isOn }: { type: DeviceType; isOn: boolean
           adjustsFontSizeToFit
           style={isCompact ? styles.compactState : styles.state}
         >
-          {getSwitchStateText(t, type, "power", isOn)}
+          {getPowerStateText(t, type, isOn)}
         </AppText>
       </View>
     </PrimaryCard>

@@ -25,9 +25,7 @@ export function LastUpdateTile(): ReactElement {
       <Tile tone={tone} label={label}>
         <AppText variant="reading" color={TILE_TONES[tone].value}>
           {ageSeconds === 0 ? t("device.now") : count}
-          {ageSeconds > 0 && (
-            <Text style={TYPOGRAPHY.unit}>{` ${t(`device.ageUnit.${unit}`)}`}</Text>
-          )}
+          <Text style={TYPOGRAPHY.unit}>{ageSeconds > 0 && ` ${t(`device.ageUnit.${unit}`)}`}</Text>
         </AppText>
       </Tile>
     </View>

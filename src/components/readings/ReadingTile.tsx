@@ -27,7 +27,7 @@ export function ReadingTile({
   const isBattery = name === "batteryPct";
 
   return (
-    <TrendsLink device={device} reading={name}>
+    <TrendsLink device={device} reading={name} style={styles.link}>
       <Tile tone={tone} label={joinCaption(t(`common.reading.${name}`), isBattery && tag)}>
         <ReadingValue name={name} color={color} />
         {isBattery && (
@@ -46,6 +46,7 @@ export function ReadingTile({
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  link: { flexGrow: 1 },
   track: {
     flex: 1,
     minWidth: 24,

@@ -49,7 +49,7 @@ export function SacPanel({ device }: { device: DeviceIdentity }): ReactElement {
       <ReadingTiles device={device} names={TILE_READINGS} />
       <ListCard>
         {SAC_SWITCH_NAMES.map((name) => (
-          <CommandSwitch key={name} type={device.type} name={name} />
+          <CommandSwitch key={name} name={name} />
         ))}
       </ListCard>
     </>

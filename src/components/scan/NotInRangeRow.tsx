@@ -6,7 +6,7 @@ import { Touchable } from "@/design-system/Touchable";
 import { getDeviceIdentity, type RememberedDevice } from "@/domain/device";
 import type { DeviceStatus } from "@/domain/status";
 import { type Locale, useLocale } from "@/i18n/LocaleProvider";
-import { getSwitchStateText, joinCaption } from "../common/captions";
+import { getPowerStateText, joinCaption } from "../common/captions";
 import { DeviceSummary } from "../common/DeviceSummary";
 import { DeviceMenu } from "../deviceMenu/DeviceMenu";
 import { useAgeSeconds } from "./useAgeSeconds";
@@ -19,7 +19,7 @@ function summarizeStatus({ t, format }: Locale, status: DeviceStatus): string {
     );
   const { powerOn, batteryPct } = status.readings;
   return joinCaption(
-    getSwitchStateText(t, status.type, "power", powerOn),
+    getPowerStateText(t, status.type, powerOn),
     batteryPct !== undefined && format.formatReading("batteryPct", batteryPct),
   );
 }

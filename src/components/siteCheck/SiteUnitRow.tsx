@@ -14,7 +14,7 @@ import type { SiteUnit } from "@/domain/siteCheck";
 import { useLocale } from "@/i18n/LocaleProvider";
 import { joinCaption } from "../common/captions";
 import { DeviceSummary } from "../common/DeviceSummary";
-import { getUnitCaption, getUnitStatus, type UnitStatus } from "./unitStatus";
+import { getReadingsCaption, getUnitStatus, type UnitStatus } from "./unitStatus";
 
 function ExclusionButton({ unit: { device, isExcluded } }: { unit: SiteUnit }): ReactElement {
   const { t } = useLocale();
@@ -57,9 +57,14 @@ export function SiteUnitRow({ unit }: { unit: SiteUnit }): ReactElement {
         onPress={() => connection.connect({ ...device, rssi })}
         style={styles.summary}
       >
-        <DeviceSummary device={device} isMuted={isExcluded}>
+        <DeviceSummary device={device} isMuted={isExcluded} showsIdSuffix>
           <AppText variant="caption" color="secondaryText">
-            {joinCaption(getUnitCaption(locale, unit), rssi !== null && format.formatRssi(rssi))}
+            {result
+              ? getReadingsCaption(locale, result)
+              : joinCaption(
+                  t(`common.deviceType.${device.type}`),
+                  rssi !== null && format.formatRssi(rssi),
+                )}
           </AppText>
           {!isExcluded && (
             <View style={styles.status}>

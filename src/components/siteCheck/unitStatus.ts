@@ -1,6 +1,5 @@
 import type { IconName } from "@/design-system/Icon";
 import type { ColorName } from "@/design-system/palette";
-import { getIdSuffix } from "@/domain/device";
 import {
   getResultSeverity,
   type ReadFailure,
@@ -18,16 +17,14 @@ export interface UnitStatus {
   icon?: IconName;
 }
 
-/** Returns the id suffix and the readings of the last successful read. */
-export function getUnitCaption({ format }: Locale, { device, result }: SiteUnit): string {
-  const readings = result?.readings ?? {};
+export function getReadingsCaption({ format }: Locale, { readings }: UnitResult): string {
   // The input voltage stands in only for a unit that reports no output voltage.
   const names = READING_NAMES.filter((name) => name !== "vin" || readings.vout === undefined);
   const texts = names.map((name) => {
     const value = readings[name];
     return value !== undefined && format.formatReading(name, value).replace(" ", "\u00A0");
   });
-  return joinCaption(getIdSuffix(device.id), ...texts);
+  return joinCaption(...texts);
 }
 
 function getFailureText(t: Translate, failure: ReadFailure): string {
