@@ -101,12 +101,19 @@ function createUserHandlers({ services: { controls, connection }, radio, oracle 
   };
 }
 
-function createUnitHandlers({ radio }: ActionContext) {
+function createUnitHandlers({ services, radio, oracle }: ActionContext) {
   const getLink = (linkAge = 0) => radio.links.at(-1 - linkAge);
 
   return {
     frame: ({ defect, linkAge }) => radio.sendFrame(getLink(linkAge), defect),
-    dropLink: () => radio.dropLink(getLink()),
+    dropLink() {
+      const { pending } = services.commands.store.getState();
+      radio.dropLink(getLink());
+      oracle.checkInvariant(
+        "a command can still be acked just after a link loss",
+        services.commands.store.getState().pending === pending,
+      );
+    },
     failMonitor: ({ kind }) => radio.failMonitor(getLink(), kind),
     /** Executes a received write of any link, so the ack can be late or follow a disconnect. */
     ack({ ackResult, isOldestFirst, defect }) {

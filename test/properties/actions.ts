@@ -53,11 +53,17 @@ const connect = createAction("connect", {
   unitIndex: fc.constantFrom(0, 0, 0, 1, 2, 3),
   mode: chooseByWeight([9, fc.constant("control")], [1, fc.constant("readOnly")]),
 });
-const ack = createAction("ack", {
-  ackResult: fc.constantFrom(0, 0, 0, 0, 0, 1, 2, 9),
-  isOldestFirst: fc.boolean(),
-  defect,
+const createAck = (...ackResults: number[]) =>
+  createAction("ack", {
+    ackResult: fc.constantFrom(...ackResults),
+    isOldestFirst: fc.boolean(),
+    defect,
+  });
+const ack = createAck(0, 0, 0, 0, 0, 1, 2, 9);
+const failMonitor = createAction("failMonitor", {
+  kind: fc.constantFrom("pairingRequired", "operationFailed"),
 });
+const waitForTimeout = createAction("wait", { durationMs: fc.constant(3000) });
 const setOutcome = createAction("setOutcome", {
   stage: fc.constantFrom(...STAGES),
   outcome: fc.constantFrom(
@@ -102,7 +108,7 @@ const anyAction = chooseByWeight(
   [3, setBluetooth(true)],
   [1, createAction("deliverQueuedWrites")],
   [1, createAction("setStatusReadable", { isReadable: fc.boolean() })],
-  [1, createAction("failMonitor", { kind: fc.constantFrom("pairingRequired", "operationFailed") })],
+  [1, failMonitor],
   [
     3,
     createAction("changeUnit", {
@@ -133,6 +139,8 @@ const actionGroup = chooseByWeight(
   [1, createScenario(createTap(RESET_TAP), confirm, ack, dropLink, wait)],
   [1, createScenario(shutdownTap, confirm, hold, ack, dropLink, wait, connect)],
   [1, createScenario(shutdownTap, confirm, hold, dropLink, ack, connect)],
+  [1, createScenario(shutdownTap, confirm, hold, waitForTimeout, createAck(0, 1), dropLink)],
+  [1, createScenario(createTap(RESET_TAP), confirm, failMonitor, ack, dropLink, wait, wait)],
   [1, createScenario(shutdownTap, confirm, dropLink, wait, hold)],
   [1, createScenario(shutdownTap, confirm, setForeground(false), setForeground(true), hold)],
   [1, createScenario(dropLink, wait, ackForeignCommand, wait, anyTap, frame)],

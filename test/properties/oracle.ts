@@ -186,7 +186,7 @@ export class Oracle implements RadioObserver {
     }
   }
 
-  private getWriteInFlight() {
+  getWriteInFlight() {
     if (this.lastCommand === null) return undefined;
     const { write, writtenAtMs } = this.lastCommand;
     const hasOutcome =
