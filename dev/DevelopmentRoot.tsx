@@ -3,6 +3,7 @@ import { useColorScheme } from "react-native";
 import { useStore } from "zustand";
 import { App } from "@/App";
 import { ThemeContext } from "@/design-system/theme";
+import { usePageLanguage } from "./browser/usePageLanguage";
 import { PreviewLayout } from "./panel/PreviewLayout";
 import { type Session, useSession } from "./session";
 
@@ -10,6 +11,7 @@ function SessionPreview({ session }: { session: Session }): ReactElement {
   const { services, launchCount } = session;
   const themeSetting = useStore(services.settings.store, (state) => state.theme);
   const systemTheme = useColorScheme() === "dark" ? "dark" : "light";
+  usePageLanguage(useStore(services.settings.store, (state) => state.language));
 
   return (
     <ThemeContext value={themeSetting === "auto" ? systemTheme : themeSetting}>

@@ -69,7 +69,7 @@ export function AppTab({ session }: { session: Session }): ReactElement {
           isDestructive
           icon="delete-outline"
           title="Clear stored data"
-          detail="Restarts this scenario as a fresh install."
+          detail="Restarts this scenario with its initial data."
           onPress={() => void clearStoredData(session)}
         />
       </Section>
