@@ -1,0 +1,48 @@
+import { expect } from "@playwright/test";
+import axe from "axe-core";
+import { findOverflowingTexts, findSmallControls } from "./layoutChecks";
+import type { Preview } from "./Preview";
+import { TOURS } from "./tours";
+import { defineTourTests } from "./tours/tour";
+
+const MIN_TOUCH_TARGET = 48;
+const WCAG_TAGS = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
+
+async function findAxeViolations({ page }: Preview) {
+  await page.evaluate(axe.source);
+  const violations = page.evaluate(async (tags) => {
+    const results = await globalThis.axe.run({ runOnly: tags, resultTypes: ["violations"] });
+    return results.violations.flatMap(({ id, nodes }) =>
+      nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
+    );
+  }, WCAG_TAGS);
+
+  // axe yields through zero-delay timers, which the paused clock fires only when asked.
+  let isDone = false;
+  const result = violations.finally(() => {
+    isDone = true;
+  });
+  while (!isDone) await page.clock.runFor(1);
+  return result;
+}
+
+defineTourTests(TOURS, async (app, _variantName, stateName) => {
+  const { page } = app;
+  await page.evaluate(() =>
+    Promise.allSettled(
+      document
+        .getAnimations()
+        .filter(({ effect }) => effect?.getTiming().iterations === 1)
+        .map(({ finished }) => finished),
+    ),
+  );
+  const findings = {
+    axeViolations: await findAxeViolations(app),
+    smallControls: await page.evaluate(findSmallControls, MIN_TOUCH_TARGET),
+    clippedTexts: await page.evaluate(findOverflowingTexts, 1),
+    textsInFixedBoxes: await page.evaluate(findOverflowingTexts, 2),
+  };
+  expect
+    .soft(findings, stateName)
+    .toEqual({ axeViolations: [], smallControls: [], clippedTexts: [], textsInFixedBoxes: [] });
+});

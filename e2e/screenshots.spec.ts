@@ -1,0 +1,8 @@
+import path from "node:path";
+import { TOURS } from "./tours";
+import { defineTourTests } from "./tours/tour";
+
+defineTourTests(TOURS, async ({ page }, variantName, stateName) => {
+  const file = path.join(__dirname, "output/screenshots", variantName, `${stateName}.png`);
+  await page.screenshot({ path: file, animations: "disabled" });
+});

@@ -1,0 +1,53 @@
+import { test } from "@playwright/test";
+import { Preview, UNIT_IDS } from "../Preview";
+import { VARIANTS, type Variant } from "../variants";
+
+export interface TourContext {
+  app: Preview;
+  text: Variant["text"];
+  /** Hands the current screen to the running spec, which saves or audits it. */
+  capture(stateName: string): Promise<void>;
+  /** Opens the default scenario's remembered changeover, under the variant's nickname. */
+  openShopUnit(): Promise<void>;
+}
+
+/** A walk through several related states of the app. */
+export type Tour = (context: TourContext) => Promise<void>;
+
+/** Longer than every transition in the design tokens. */
+const ANIMATION_MS = 400;
+const START_TIME = "2027-01-11T14:30:00";
+
+/** Declares one test for each tour in each variant. */
+export function defineTourTests(
+  tours: Record<string, Tour>,
+  inspectState: (app: Preview, variantName: string, stateName: string) => Promise<void>,
+) {
+  for (const { name, text, nickname, options } of VARIANTS) {
+    test.describe(name, () => {
+      test.use(options);
+      for (const [tourName, runTour] of Object.entries(tours)) {
+        test(tourName, async ({ page }) => {
+          const app = new Preview(page, text);
+          await page.clock.install({ time: START_TIME });
+
+          /** The app's clock stands still meanwhile, so that a short-lived state outlasts a slow audit. */
+          async function capture(stateName: string) {
+            await page.clock.pauseAt((await page.evaluate(() => Date.now())) + ANIMATION_MS);
+            await app.advanceTime(ANIMATION_MS);
+            await inspectState(app, name, stateName);
+            await page.clock.resume();
+          }
+
+          async function openShopUnit() {
+            await app.openScenario("default");
+            await app.connectUnit(UNIT_IDS.shop);
+            if (nickname) await app.renameUnit(nickname);
+          }
+
+          await runTour({ app, text, capture, openShopUnit });
+        });
+      }
+    });
+  }
+}
