@@ -65,7 +65,7 @@ export function ReadingPlot({ series, gaps, timeScale }: ReadingPlotProps): Reac
       <Svg width="100%" height={READING_PLOT_HEIGHT}>
         <Path d={gridPath} stroke={colors.divider} />
         <Path d={gapPath} fill={colors.surfaceVariant} fillOpacity={0.7} />
-        <Path d={paths.fill} fill={colors[color]} fillOpacity={0.14} />
+        <Path d={paths.fill} fill={colors[color]} fillOpacity={0.2} />
         <Path
           d={paths.envelope}
           fill={colors[color]}
