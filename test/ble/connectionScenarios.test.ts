@@ -9,7 +9,12 @@ import {
   PROTECTED_READ_ERROR,
   PROTECTED_SUBSCRIBE_ERROR,
 } from "./fakes/nativeError";
-import { createScenario, launchConnectedServices, launchServices } from "./scenarioHarness";
+import {
+  createScenario,
+  failShutdownWrite,
+  launchConnectedServices,
+  launchServices,
+} from "./scenarioHarness";
 import { DEVICE_ID, describeOnAndroid, describeOnIos, SETTLE_MS } from "./transportHarness";
 
 // Field scenarios 8 to 21. `plx#N` is an issue of dotintent/react-native-ble-plx.
@@ -90,14 +95,7 @@ describe("12. a shutdown whose write fails as the unit powers off (RxAndroidBle#
     app.services.controls.completeShutdownHold();
     await advanceTime(SETTLE_MS);
 
-    const [, , , value, , transactionId] = scenario.blePlx.getCalls(
-      "writeCharacteristicForDevice",
-    )[0].args;
-    scenario.peripheral.writtenFrames.push([...Buffer.from(value, "base64")]);
-    if (isAcked) scenario.radio.sendFrame(DEVICE_ID);
-    scenario.radio.failTransaction(transactionId, { errorCode: 401, androidErrorCode: 133 });
-    scenario.radio.dropLink(DEVICE_ID);
-    scenario.peripheral.isConnectable = false;
+    failShutdownWrite(scenario, { isAcked });
     await advanceTime(5000);
     return app.shownToasts.map((toast) => toast.outcome?.state ?? toast.kind);
   }

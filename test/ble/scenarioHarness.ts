@@ -51,3 +51,13 @@ export async function launchConnectedServices(scenario: ReturnType<typeof create
   expect(app.getConnection()).toMatchObject({ state: "ready", security: "verified" });
   return app;
 }
+
+/** The unit receives the stalled write and powers off before the write's response is sent. */
+export function failShutdownWrite({ blePlx, radio, peripheral }, { isAcked }) {
+  const [, , , value, , transactionId] = blePlx.getCalls("writeCharacteristicForDevice")[0].args;
+  peripheral.writtenFrames.push([...Buffer.from(value, "base64")]);
+  peripheral.isConnectable = false;
+  if (isAcked) radio.sendFrame(DEVICE_ID);
+  radio.failTransaction(transactionId, { errorCode: 401, androidErrorCode: 133 });
+  radio.dropLink(DEVICE_ID);
+}

@@ -18,7 +18,7 @@ export function getEmbeddedAndroidFonts(androidDirectory: string) {
   return globSync(patterns);
 }
 
-/** Measures what the project adds to an Android build besides native code. Takes about a minute. */
+/** Measures what the project adds to an Android build besides native code. */
 export function measureAndroidSize(exportDirectory = exportBundle("android")) {
   const metadata = JSON.parse(readFileSync(join(exportDirectory, "metadata.json"), "utf8"));
   const { bundle, assets } = metadata.fileMetadata.android;
