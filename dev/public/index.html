@@ -29,6 +29,11 @@
       textarea:focus {
         outline: none;
       }
+      /* Focusing a control in a sheet that is still sliding in would scroll the sheet's container. */
+      [role="dialog"] > div {
+        /* biome-ignore lint/complexity/noImportantStyles: overrides the container's inline style. */
+        overflow: clip !important;
+      }
       #phone-screen * {
         scrollbar-width: none;
       }

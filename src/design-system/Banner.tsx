@@ -19,12 +19,16 @@ export interface Action {
   onPress(): void;
 }
 
-interface BannerProps {
-  tone: keyof typeof TONES;
+/** A cause and its remedy. */
+export interface Guidance {
   icon: IconName;
   title: string;
   body: string;
   action?: Action;
+}
+
+interface BannerProps extends Guidance {
+  tone: keyof typeof TONES;
 }
 
 export function Banner({ tone, icon, title, body, action }: BannerProps): ReactElement {

@@ -1,17 +1,12 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "./AppText";
-import type { IconName } from "./Icon";
+import type { Guidance } from "./Banner";
+import { Button } from "./Button";
 import { Orbit } from "./Orbit";
 import { SPACE } from "./tokens";
 
-interface EmptyStateProps {
-  icon: IconName;
-  title: string;
-  body: string;
-}
-
-export function EmptyState({ icon, title, body }: EmptyStateProps): ReactElement {
+export function EmptyState({ icon, title, body, action }: Guidance): ReactElement {
   return (
     <View style={styles.container}>
       <Orbit icon={icon} />
@@ -21,6 +16,7 @@ export function EmptyState({ icon, title, body }: EmptyStateProps): ReactElement
       <AppText variant="body" color="secondaryText" style={styles.text}>
         {body}
       </AppText>
+      {action && <Button isSmall {...action} style={styles.action} />}
     </View>
   );
 }
@@ -34,5 +30,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.gutter,
   },
   text: { maxWidth: 310, textAlign: "center" },
+  action: { marginTop: SPACE.gap, paddingHorizontal: 24 },
   title: { marginTop: SPACE.gutter },
 });

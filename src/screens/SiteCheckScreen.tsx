@@ -1,9 +1,7 @@
 import { type ReactElement, useEffect } from "react";
-import { AccessBanner } from "@/components/access/AccessBanner";
 import { BackHeader } from "@/components/common/BackHeader";
 import { useDeviceScan } from "@/components/common/useDeviceScan";
 import { ScanEmptyState } from "@/components/scan/ScanEmptyState";
-import { ScanErrorBanner } from "@/components/scan/ScanErrorBanner";
 import { ScanRetryButton } from "@/components/scan/ScanRetryButton";
 import { NewCheckButton } from "@/components/siteCheck/NewCheckButton";
 import { SiteUnitList } from "@/components/siteCheck/SiteUnitList";
@@ -45,9 +43,7 @@ export function SiteCheckScreen(): ReactElement {
   return (
     <Screen header={header} footer={!isSearching && <ScanRetryButton />}>
       <ScreenScrollView>
-        <AccessBanner />
-        <ScanErrorBanner />
-        <ScanEmptyState filter="all" />
+        <ScanEmptyState />
       </ScreenScrollView>
     </Screen>
   );

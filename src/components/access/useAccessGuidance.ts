@@ -1,14 +1,9 @@
 import { useServices } from "@/composition/ServicesContext";
 import { useAccess } from "@/composition/selectors";
-import type { Action } from "@/design-system/Banner";
-import type { IconName } from "@/design-system/Icon";
+import type { Action, Guidance } from "@/design-system/Banner";
 import { useLocale } from "@/i18n/LocaleProvider";
 
-export interface AccessGuidance {
-  icon: IconName;
-  title: string;
-  body: string;
-  action?: Action;
+export interface AccessGuidance extends Guidance {
   secondaryAction?: Action;
 }
 

@@ -39,8 +39,8 @@ export function GenericPanel({ device }: { device: DeviceIdentity }): ReactEleme
         ) : (
           <ListRow
             icon={OP_ICONS.power}
-            title={t("device.monitorOnly")}
-            detail={t("device.monitorOnlyDetail")}
+            title={t("common.switch.power")}
+            detail={t("device.monitorOnly")}
             value={getPowerStateText(t, device.type, isOn)}
           />
         )}

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/design-system/AppText";
 import { Stripes } from "@/design-system/Stripes";
-import { useColors } from "@/design-system/theme";
+import { useColors, useIsCompactLayout } from "@/design-system/theme";
 import { RADIUS } from "@/design-system/tokens";
 import { TILE_TONES, type TileTone } from "./useReadingAppearance";
 
@@ -14,10 +14,15 @@ interface TileProps {
 
 export function Tile({ label, tone, children }: TileProps): ReactElement {
   const colors = useColors();
+  const isCompact = useIsCompactLayout();
   return (
     <View style={[styles.tile, { backgroundColor: colors[TILE_TONES[tone].background] }]}>
       {tone === "stale" && <Stripes />}
-      <AppText variant="label" color={TILE_TONES[tone].label}>
+      <AppText
+        variant="label"
+        color={TILE_TONES[tone].label}
+        style={isCompact && styles.compactLabel}
+      >
         {label}
       </AppText>
       <View style={styles.valueRow}>{children}</View>
@@ -35,6 +40,7 @@ const styles = StyleSheet.create({
     paddingBottom: 10,
     borderRadius: RADIUS.card,
   },
+  compactLabel: { fontSize: 11, letterSpacing: 0.3 },
   valueRow: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -2,15 +2,15 @@ import type { ReactElement } from "react";
 import { RefreshControl, StyleSheet } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 import { useServices } from "@/composition/ServicesContext";
-import { useDevices, useDiscovery, useScan } from "@/composition/selectors";
+import { useDevices, useDiscovery, useScan, useStorageProblem } from "@/composition/selectors";
 import { ScreenList } from "@/design-system/ScreenList";
 import { SectionLabel } from "@/design-system/SectionLabel";
 import { useColors } from "@/design-system/theme";
+import { SPACE } from "@/design-system/tokens";
 import { useLocale } from "@/i18n/LocaleProvider";
+import { DeviceListHeader } from "./DeviceListHeader";
 import { DiscoveredRow } from "./DiscoveredRow";
 import { NotInRangeRow } from "./NotInRangeRow";
-import { ScanEmptyState } from "./ScanEmptyState";
-import { ScanErrorBanner } from "./ScanErrorBanner";
 import { buildScanItems, matchesFilter, type ScanItem, type TypeFilter } from "./scanItems";
 
 export function DeviceList({ filter }: { filter: TypeFilter }): ReactElement {
@@ -20,6 +20,7 @@ export function DeviceList({ filter }: { filter: TypeFilter }): ReactElement {
   const remembered = useDevices((state) => state.remembered);
   const hasCompletedScan = useScan((state) => state.hasCompletedScan);
   const hasError = useScan(({ error }) => error !== null);
+  const hasStorageProblem = useStorageProblem() !== null;
   const discoveredIds = useDiscovery(
     useShallow(({ orderedIds, devices }) =>
       orderedIds.filter((id) => matchesFilter(filter, devices.get(id)?.type)),
@@ -51,14 +52,11 @@ export function DeviceList({ filter }: { filter: TypeFilter }): ReactElement {
       data={buildScanItems(discoveredIds, remembered, notInRangeDevices)}
       renderItem={renderItem}
       ListHeaderComponent={
-        hasError || isEmpty ? (
-          <>
-            <ScanErrorBanner />
-            {isEmpty && <ScanEmptyState filter={filter} />}
-          </>
+        hasError || hasStorageProblem || isEmpty ? (
+          <DeviceListHeader filter={filter} hasRows={!isEmpty} />
         ) : undefined
       }
-      ListHeaderComponentStyle={isEmpty && styles.emptyHeader}
+      ListHeaderComponentStyle={[styles.header, isEmpty && styles.emptyHeader]}
       // The header shows the spinner. A pinned refresh control would move every row when the scan ends.
       refreshControl={
         <RefreshControl
@@ -79,4 +77,4 @@ export function DeviceList({ filter }: { filter: TypeFilter }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ emptyHeader: { flexGrow: 1 } });
+const styles = StyleSheet.create({ header: { gap: SPACE.gap }, emptyHeader: { flexGrow: 1 } });

@@ -1,35 +1,9 @@
 import type { ReactElement } from "react";
-import { useServices } from "@/composition/ServicesContext";
-import { useScan } from "@/composition/selectors";
 import { Banner } from "@/design-system/Banner";
-import { useLocale } from "@/i18n/LocaleProvider";
+import { useScanErrorGuidance } from "./useScanErrorGuidance";
 
+/** Shows a failed scan above the rows that an earlier scan found. */
 export function ScanErrorBanner(): ReactElement | null {
-  const { t } = useLocale();
-  const { openLocationSettings } = useServices().systemSettings;
-  const error = useScan((state) => state.error);
-
-  if (error === null) return null;
-  if (error === "scanFailed") {
-    return (
-      <Banner
-        tone="warning"
-        icon="warning"
-        title={t("scan.failedTitle")}
-        body={t("scan.failedBody")}
-      />
-    );
-  }
-  const action = openLocationSettings
-    ? { label: t("scan.turnOnLocation"), onPress: openLocationSettings }
-    : undefined;
-  return (
-    <Banner
-      tone="warning"
-      icon="location-off"
-      title={t("scan.locationOffTitle")}
-      body={t("scan.locationOffBody")}
-      action={action}
-    />
-  );
+  const guidance = useScanErrorGuidance();
+  return guidance && <Banner tone="warning" {...guidance} />;
 }

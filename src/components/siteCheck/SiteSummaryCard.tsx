@@ -37,18 +37,20 @@ export function SiteSummaryCard({ units }: { units: readonly SiteUnit[] }): Reac
 
   return (
     <View style={styles.card}>
+      <AppText variant="label" color="secondaryText">
+        {t("siteCheck.unitsChecked")}
+      </AppText>
       <View style={styles.countRow}>
-        <View accessible>
-          <AppText variant="label" color="secondaryText">
-            {t("siteCheck.unitsChecked")}
-          </AppText>
-          <AppText variant="primaryReading" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
-            {checkedCount}
-            <Text
-              style={TYPOGRAPHY.primaryUnit}
-            >{` ${t("siteCheck.ofTotal", { total: includedUnits.length })}`}</Text>
-          </AppText>
-        </View>
+        <AppText
+          variant="primaryReading"
+          style={styles.count}
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        >
+          {checkedCount}
+          <Text
+            style={TYPOGRAPHY.primaryUnit}
+          >{` ${t("siteCheck.ofTotal", { total: includedUnits.length })}`}</Text>
+        </AppText>
         {progress ? (
           <Button
             isSmall
@@ -101,10 +103,12 @@ const useStyles = createThemedStyles((colors) => ({
   countRow: {
     flexDirection: "row",
     flexWrap: "wrap",
-    alignItems: "flex-end",
-    justifyContent: "space-between",
+    alignItems: "center",
+    columnGap: SPACE.gap,
+    marginTop: -8,
   },
-  button: { marginBottom: 8 },
+  count: { flexGrow: 100 },
+  button: { flexGrow: 1 },
   segments: { height: 8, flexDirection: "row" },
   spacedSegments: { gap: 4 },
   segment: { flex: 1, borderRadius: 4 },

@@ -9,7 +9,6 @@ export const device = {
   noReadingsTitle: "No readings yet",
   noReadingsBody: "They appear here as soon as the unit sends them.",
   monitorOnly: "Monitoring only",
-  monitorOnlyDetail: "This unit can't be switched from the app.",
   dangerArea: "Danger area",
   reset: "Reset",
   shutdown: "Shutdown",

@@ -12,7 +12,6 @@ export const scan = {
   outOfDate: "not seen recently",
   lastReading: "Last reading {{age}}",
   lastConnected: "Last connected {{age}}",
-  notScanningTitle: "Not scanning",
   searchingTitle: "Looking for your units",
   searchingBody: "Changeovers, inverters and pumps appear here as they are found.",
   emptyTitle: "No compatible devices found.",

@@ -11,7 +11,7 @@ export const connection: Translation<typeof english> = {
   disconnect: "Déconnecter",
   connected: "Connecté",
   reconnecting: "Reconnexion",
-  attempt: "{{attempt}} sur {{total}}",
+  attempt: "{{attempt}}/{{total}}",
   disconnected: "Déconnecté",
   lostTitle: "Connexion perdue",
   lostBody: "Rapprochez-vous. Les commandes sont désactivées en attendant.",

@@ -2,7 +2,7 @@ import type { device as english } from "../en/device";
 import type { Translation } from "../translation";
 
 export const device: Translation<typeof english> = {
-  stale: "ancien",
+  stale: "périmé",
   lastUpdate: "Dernier relevé",
   now: "Actuel",
   ageUnit: { seconds: "s", minutes: "min", hours: "h", days: "j" },
@@ -12,7 +12,6 @@ export const device: Translation<typeof english> = {
   noReadingsTitle: "Aucun relevé pour l’instant",
   noReadingsBody: "Ils s’affichent ici dès que l’appareil les envoie.",
   monitorOnly: "Surveillance seule",
-  monitorOnlyDetail: "Cet appareil ne se commande pas depuis l’application.",
   dangerArea: "Zone de danger",
   reset: "Redémarrer",
   shutdown: "Éteindre",

@@ -15,7 +15,6 @@ export const scan: Translation<typeof english> = {
   outOfDate: "non détecté récemment",
   lastReading: "Dernier relevé {{age}}",
   lastConnected: "Dernière connexion {{age}}",
-  notScanningTitle: "Aucune recherche en cours",
   searchingTitle: "Recherche de vos appareils",
   searchingBody: "Les inverseurs, onduleurs et pompes s’affichent ici dès qu’ils sont trouvés.",
   emptyTitle: "Aucun appareil compatible trouvé.",
