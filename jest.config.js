@@ -24,7 +24,11 @@ function createProject(platform) {
     displayName: platform,
     testMatch: ["**/*.test.ts?(x)"],
     resolver: "react-native-reanimated/jest/resolver",
-    moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
+    moduleNameMapper: {
+      "^@/(.*)$": "<rootDir>/src/$1",
+      // The entry that Metro bundles. In the CommonJS build, worklets capture all of react-native.
+      "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src/index.ts",
+    },
     transform: {
       [BABEL_FILE_PATTERN]: [babelJest, { ...babelOptions, caller }],
       "\\.mjs$": [babelJest, { ...babelOptions, caller }],
