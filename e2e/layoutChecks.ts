@@ -21,7 +21,7 @@ export function findSmallControls(minSize: number) {
  */
 export function findOverflowingTexts(fontScale: number) {
   const tolerancePx = 2;
-  const texts = [...document.querySelectorAll<HTMLElement>("[dir=auto]")].filter(
+  const texts = [...document.querySelectorAll<HTMLElement>("[dir=auto]:not(input)")].filter(
     (element) => element.checkVisibility() && !element.closest("[aria-hidden=true]"),
   );
   const originalStyles = texts.map((element) => element.style.cssText);
@@ -37,6 +37,9 @@ export function findOverflowingTexts(fontScale: number) {
     const text = element.getBoundingClientRect();
     for (let box = element.parentElement; box; box = box.parentElement) {
       if (getComputedStyle(box).overflowY === "auto") return false;
+      // An axis label is centred on its grid line, so only the card around it has to contain it.
+      const isTransparent = getComputedStyle(box).backgroundColor === "rgba(0, 0, 0, 0)";
+      if (isTransparent && getComputedStyle(element).position === "absolute") continue;
       if (getComputedStyle(box).display === "contents") continue;
       const { top, bottom, right } = box.getBoundingClientRect();
       if (text.top < top - tolerancePx || text.bottom > bottom + tolerancePx) return true;

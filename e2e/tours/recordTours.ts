@@ -16,6 +16,12 @@ export const RECORD_TOURS: Record<string, Tour> = {
     await capture("activity");
     await app.press(text.history.activity.filter.alerts, "radio");
     await capture("activity-alerts");
+    await app.press(text.common.back);
+    await app.press(text.connection.disconnect);
+    await app.advanceTime(10_000);
+    await app.press(/Borehole/);
+    await app.press(text.common.trends);
+    await capture("trends-not-in-range");
   },
 
   async "empty history"({ app, text, capture }) {
@@ -29,13 +35,25 @@ export const RECORD_TOURS: Record<string, Tour> = {
     await capture("activity-empty");
   },
 
-  async "history errors"({ app, text, capture }) {
-    await app.openScenario("default");
-    await app.press(text.settings.title);
-    await app.simulate("setStorageFailure", "all");
-    await app.press(/Borehole/);
+  async "history errors"({ app, text, capture, openShopUnit }) {
+    await openShopUnit();
+    await app.simulate("setStorageFailure", "write");
+    await app.advanceTime(11_000);
+    await app.press(text.common.activity);
+    await app.waitForText(text.history.saveFailed.title);
+    await capture("activity-save-failed");
+
+    await app.page.addInitScript(() => {
+      const { getItem } = Storage.prototype;
+      Storage.prototype.getItem = function (key) {
+        if (key.includes("busbar.history/")) throw new Error(`read of key "${key}" failed`);
+        return getItem.call(this, key);
+      };
+    });
+    await openShopUnit();
     await app.press(text.common.trends);
-    await capture("trends-read-failed");
+    await app.waitForText(text.history.loadFailed.title);
+    await capture("trends-load-failed");
   },
 
   async settings({ app, text, capture, openShopUnit }) {
@@ -63,6 +81,7 @@ export const RECORD_TOURS: Record<string, Tour> = {
     await app.press("App", "radio");
     await app.press(/Throw a render error/);
     await app.press("Close simulator");
+    await app.getControl("Open simulator").evaluate((tab) => tab.remove());
     await app.waitForText(text.common.recovery.title);
     await capture("recovery");
   },

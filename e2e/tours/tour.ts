@@ -1,4 +1,4 @@
-import { test } from "@playwright/test";
+import { expect, test } from "@playwright/test";
 import { Preview, UNIT_IDS } from "../Preview";
 import { VARIANTS, type Variant } from "../variants";
 
@@ -33,7 +33,10 @@ export function defineTourTests(
 
           /** The app's clock stands still meanwhile, so that a short-lived state outlasts a slow audit. */
           async function capture(stateName: string) {
-            await page.clock.pauseAt((await page.evaluate(() => Date.now())) + ANIMATION_MS);
+            // The target time passes before the call arrives when the machine is busy.
+            await expect(async () => {
+              await page.clock.pauseAt((await page.evaluate(() => Date.now())) + ANIMATION_MS);
+            }).toPass({ intervals: [0] });
             await app.advanceTime(ANIMATION_MS);
             await inspectState(app, name, stateName);
             await page.clock.resume();

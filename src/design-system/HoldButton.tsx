@@ -35,6 +35,7 @@ export function HoldButton({
 }: HoldButtonProps): ReactElement {
   const styles = useStyles();
   const [isHolding, setIsHolding] = useState(false);
+  const text = isHolding ? holdingLabel : label;
 
   // The native recognizer times the hold. Android fires overdue JavaScript timers on resume, which
   // could complete a hold that was interrupted.
@@ -62,7 +63,7 @@ export function HoldButton({
       <View
         accessible
         role="button"
-        aria-label={label}
+        aria-label={text}
         accessibilityHint={hint}
         accessibilityActions={[{ name: COMPLETE_ACTION, label: actionLabel }]}
         onAccessibilityAction={({ nativeEvent }) => {
@@ -77,7 +78,7 @@ export function HoldButton({
           selectable={false}
           style={styles.label}
         >
-          {isHolding ? holdingLabel : label}
+          {text}
         </AppText>
       </View>
     </GestureDetector>

@@ -33,15 +33,16 @@ function DiscoveredRowContent({ device }: { device: DeviceIdentity }): ReactElem
   const caption = getDeviceCaption(t, device);
   const rssiText = rssi === null ? null : format.formatRssi(rssi);
   const ageText = format.formatAge(ageSeconds);
+  // The visible text comes first and in its order, so that voice control can address the row by it.
   const spokenParts = [
-    name,
-    isRemembered && t("scan.starred"),
     device.type,
+    name,
     caption,
-    t("scan.signalBars", { barCount }),
     rssiText,
     ageText,
     isGreyedOut && t("scan.outOfDate"),
+    t("scan.signalBars", { barCount }),
+    isRemembered && t("scan.starred"),
   ];
 
   const signal = (
