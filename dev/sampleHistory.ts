@@ -12,7 +12,7 @@ export const SHOP_UNIT: DeviceIdentity = {
 };
 
 /** No scenario has this unit in range. */
-export const BOREHOLE: DeviceIdentity = {
+const BOREHOLE: DeviceIdentity = {
   id: "C4:7F:51:A2:3C:61",
   type: "SAPS",
   advertisedName: "SAPS-3HP",
