@@ -37,6 +37,7 @@ export function Screen({ header, footer, children }: ScreenProps): ReactElement 
   const paddingBottom = useBottomPadding();
   return (
     <View
+      role="main"
       style={[
         styles.screen,
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },

@@ -91,8 +91,13 @@ export function createFormatter({
     };
   }
 
-  const formatTime = createDateFormatter(clockOptions);
+  const formatClockTime = createDateFormatter(clockOptions);
   const formatDate = createDateFormatter({ weekday: "short", day: "numeric", month: "short" });
+
+  function formatTime(epochMs: number): string {
+    // "3:38 AM" must not wrap at its space.
+    return formatClockTime(epochMs).replace(" ", "\u00A0");
+  }
 
   function formatNumber(value: number, fractionDigits: 0 | 1): string {
     // A value that rounds to zero would otherwise print as "−0.0".
