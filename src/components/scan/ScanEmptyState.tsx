@@ -1,20 +1,21 @@
 import type { ReactElement } from "react";
-import { useIsSearching } from "@/composition/selectors";
+import { useIsSearching, useScan } from "@/composition/selectors";
 import { EmptyState } from "@/design-system/EmptyState";
 import { useLocale } from "@/i18n/LocaleProvider";
 import { useAccessGuidance } from "../access/useAccessGuidance";
 import { useScanErrorGuidance } from "./useScanErrorGuidance";
 
-/** Explains why no unit is listed. Only a scan that could run can say that none is there. */
+/** Explains why no unit is listed. Only a completed scan can say that none is there. */
 export function ScanEmptyState(): ReactElement {
   const { t } = useLocale();
   const isSearching = useIsSearching();
+  const hasCompletedScan = useScan((state) => state.hasCompletedScan);
   const accessGuidance = useAccessGuidance();
   const scanGuidance = useScanErrorGuidance();
   const guidance = accessGuidance ?? scanGuidance;
 
   if (guidance) return <EmptyState {...guidance} />;
-  const stage = isSearching ? "searching" : "empty";
+  const stage = hasCompletedScan && !isSearching ? "empty" : "searching";
   return (
     <EmptyState
       icon="bluetooth-searching"
