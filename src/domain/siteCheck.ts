@@ -8,8 +8,6 @@ const READ_FAILURES = [
   "connectFailed",
   "linkLost",
   "noStatus",
-  "bluetoothOff",
-  "unauthorized",
   "pairingLost",
   "unsupportedFirmware",
   "pairingRequired",
@@ -42,7 +40,7 @@ export interface SiteCheck {
   units: SiteUnit[];
 }
 
-export function createSiteUnit(device: DeviceIdentity): SiteUnit {
+function createSiteUnit(device: DeviceIdentity): SiteUnit {
   return {
     device: getDeviceIdentity(device),
     isExcluded: false,
@@ -50,6 +48,25 @@ export function createSiteUnit(device: DeviceIdentity): SiteUnit {
     failure: null,
     lastResetAt: null,
   };
+}
+
+/** Adds the new units, and updates names that arrived late. Returns null when nothing changes. */
+export function mergeFoundDevices(
+  units: readonly SiteUnit[],
+  foundDevices: readonly DeviceIdentity[],
+): SiteUnit[] | null {
+  const unitsById = new Map(units.map((unit) => [unit.device.id, unit]));
+  const changedDevices = foundDevices.filter(({ id, advertisedName }) => {
+    const knownName = unitsById.get(id)?.device.advertisedName;
+    return knownName === undefined || (advertisedName !== "" && advertisedName !== knownName);
+  });
+  if (changedDevices.length === 0) return null;
+
+  for (const device of changedDevices) {
+    const unit = unitsById.get(device.id) ?? createSiteUnit(device);
+    unitsById.set(device.id, { ...unit, device: getDeviceIdentity(device) });
+  }
+  return [...unitsById.values()];
 }
 
 export function createUnitResult(status: DeviceStatus): UnitResult {

@@ -5,8 +5,8 @@ import { GREY_OUT_AFTER_MS } from "@/domain/discovery";
 import type { Unsubscribe } from "@/domain/ports/platform";
 import type { KeyValueStorage } from "@/domain/ports/storage";
 import {
-  createSiteUnit,
   createUnitResult,
+  mergeFoundDevices,
   type SiteCheck,
   type SiteUnit,
   siteUnitSchema,
@@ -93,14 +93,12 @@ export function createSiteCheckService({
   function addFoundUnits(): void {
     const { isLoaded, check } = store.getState();
     const { devices: discovered, updatedAt } = discovery.store.getState();
-    const units = check?.units ?? [];
-    const knownIds = new Set(units.map(({ device }) => device.id));
     // A greyed-out row may belong to the previous site.
-    const newUnits = [...discovered.values()]
-      .filter(({ id, lastSeen }) => !knownIds.has(id) && updatedAt - lastSeen < GREY_OUT_AFTER_MS)
-      .map(createSiteUnit);
-    if (!isLoaded || newUnits.length === 0) return;
-    void saveCheck({ startedAt: check?.startedAt ?? Date.now(), units: [...units, ...newUnits] });
+    const foundDevices = [...discovered.values()].filter(
+      ({ lastSeen }) => updatedAt - lastSeen < GREY_OUT_AFTER_MS,
+    );
+    const units = mergeFoundDevices(check?.units ?? [], foundDevices);
+    if (isLoaded && units) void saveCheck({ startedAt: check?.startedAt ?? Date.now(), units });
   }
 
   async function clearCheck(): Promise<void> {

@@ -35,7 +35,8 @@ function getReadOutcome(
   { state, security, error }: ConnectionState,
   status: DeviceStatus | null,
 ): ReadOutcome | null {
-  if (state === "idle") return "cancelled";
+  // These two errors are the phone's, so they end the run and mark no unit as failed.
+  if (state === "idle" || error === "bluetoothOff" || error === "unauthorized") return "cancelled";
   if (security === "failed") return { failure: "pairingRequired" };
   if (state === "failed") return { failure: error };
   return state === "ready" && status ? { result: createUnitResult(status), failure: null } : null;
