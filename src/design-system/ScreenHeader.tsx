@@ -7,6 +7,8 @@ const LONG_TITLE_LENGTH = 13;
 
 interface ScreenHeaderProps {
   title: string;
+  /** A short identifier after the title. */
+  titleSuffix?: string;
   /** A `HeaderCaption`. */
   caption?: ReactNode;
   leading?: ReactNode;
@@ -16,6 +18,7 @@ interface ScreenHeaderProps {
 
 export function ScreenHeader({
   title,
+  titleSuffix,
   caption,
   leading,
   children,
@@ -24,14 +27,26 @@ export function ScreenHeader({
     <View style={styles.header}>
       {leading}
       <View style={styles.titles}>
-        <AppText
-          role="heading"
-          variant={title.length > LONG_TITLE_LENGTH ? "sheetTitle" : "screenTitle"}
-          numberOfLines={3}
-          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-        >
-          {title}
-        </AppText>
+        <View style={styles.titleRow}>
+          <AppText
+            role="heading"
+            variant={title.length > LONG_TITLE_LENGTH ? "sheetTitle" : "screenTitle"}
+            numberOfLines={3}
+            style={styles.shrinkable}
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          >
+            {title}
+          </AppText>
+          {titleSuffix !== undefined && (
+            <AppText
+              variant="caption"
+              color="secondaryText"
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+            >
+              {titleSuffix}
+            </AppText>
+          )}
+        </View>
         {caption}
       </View>
       {children}
@@ -53,7 +68,7 @@ export function HeaderCaption({
         variant="caption"
         color="secondaryText"
         maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-        style={styles.captionText}
+        style={styles.shrinkable}
       >
         {text}
       </AppText>
@@ -69,6 +84,7 @@ const styles = StyleSheet.create({
     gap: SPACE.gap,
   },
   titles: { flex: 1 },
+  titleRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 6 },
   caption: { flexDirection: "row", alignItems: "center", gap: 6 },
-  captionText: { flexShrink: 1 },
+  shrinkable: { flexShrink: 1 },
 });

@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 import { useServices } from "@/composition/ServicesContext";
-import { useDisplayName } from "@/composition/selectors";
+import { useDevices, useDisplayName } from "@/composition/selectors";
 import { Button } from "@/design-system/Button";
 import { IconButton } from "@/design-system/IconButton";
 import { ScreenHeader } from "@/design-system/ScreenHeader";
 import { useIsCompactLayout } from "@/design-system/theme";
 import { SIZE } from "@/design-system/tokens";
-import type { DeviceIdentity } from "@/domain/device";
+import { type DeviceIdentity, getIdSuffix } from "@/domain/device";
 import { useLocale } from "@/i18n/LocaleProvider";
 import { ConnectionCaption } from "../connection/ConnectionCaption";
 import { DeviceMenu } from "../deviceMenu/DeviceMenu";
@@ -17,12 +17,18 @@ export function DeviceHeader({ device }: { device: DeviceIdentity }): ReactEleme
   const { connection } = useServices();
   const isCompact = useIsCompactLayout();
   const name = useDisplayName(device);
+  // Identical units share their advertised name, and a source switch has no confirmation to name one.
+  const hasNickname = useDevices(({ remembered }) => Boolean(remembered.get(device.id)?.nickname));
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const disconnectAction = { label: t("connection.disconnect"), onPress: connection.disconnect };
 
   return (
     <>
-      <ScreenHeader title={name} caption={<ConnectionCaption />}>
+      <ScreenHeader
+        title={name}
+        titleSuffix={hasNickname ? undefined : getIdSuffix(device.id)}
+        caption={<ConnectionCaption />}
+      >
         {isCompact ? (
           <IconButton icon="link-off" {...disconnectAction} />
         ) : (
