@@ -49,9 +49,8 @@ function LaunchedApp(): ReactElement {
             theme={NAVIGATION_THEMES[themeName]}
             documentTitle={{ enabled: false }}
           >
-            <SheetHost>
+            <SheetHost overlay={<ToastHost />}>
               <RootNavigator />
-              <ToastHost />
               <ConnectSheet />
             </SheetHost>
           </NavigationContainer>

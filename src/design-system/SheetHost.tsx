@@ -12,6 +12,7 @@ import {
 import { StyleSheet, View } from "react-native";
 
 const SheetCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
+const IsSheetOpenContext = createContext(false);
 
 /** Hides the screens from screen readers while the calling sheet is mounted. */
 export function useModalSheet(): void {
@@ -22,8 +23,18 @@ export function useModalSheet(): void {
   }, [setSheetCount]);
 }
 
+export function useIsSheetOpen(): boolean {
+  return use(IsSheetOpenContext);
+}
+
+interface SheetHostProps {
+  children: ReactNode;
+  /** Drawn above the sheets. It can call `useIsSheetOpen`. */
+  overlay: ReactNode;
+}
+
 /** Draws every `Sheet` above `children`. A sheet's content sees only the providers above this host. */
-export function SheetHost({ children }: { children: ReactNode }): ReactElement {
+export function SheetHost({ children, overlay }: SheetHostProps): ReactElement {
   const [sheetCount, setSheetCount] = useState(0);
   return (
     <SheetCountContext value={setSheetCount}>
@@ -32,6 +43,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
           {children}
         </View>
         <PortalHost name="root" />
+        <IsSheetOpenContext value={sheetCount > 0}>{overlay}</IsSheetOpenContext>
       </PortalProvider>
     </SheetCountContext>
   );

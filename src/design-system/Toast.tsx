@@ -1,10 +1,12 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import Animated, { FadeInDown } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import type { ColorName } from "./palette";
 import { CONTENT_COLUMN, useBottomPadding } from "./Screen";
+import { useIsSheetOpen } from "./SheetHost";
 import { Touchable } from "./Touchable";
 import { createThemedStyles } from "./theme";
 import { DURATION_MS, RADIUS, SIZE, SPACE } from "./tokens";
@@ -32,11 +34,14 @@ export function Toast({
   onDismiss,
 }: ToastContent & { onDismiss(): void }): ReactElement {
   const styles = useStyles();
+  const top = useSafeAreaInsets().top + SPACE.gap;
   const bottom = useBottomPadding();
+  // A sheet keeps its buttons at the bottom.
+  const position = useIsSheetOpen() ? { top } : { bottom };
   const { icon, color } = TONES[tone];
   useAnnouncement(detail === undefined ? title : `${title}. ${detail}`);
   return (
-    <View style={[CONTENT_COLUMN, styles.container, { bottom }]}>
+    <View style={[CONTENT_COLUMN, styles.container, position]}>
       <Animated.View entering={TOAST_ENTERING}>
         <Touchable
           role="alert"
