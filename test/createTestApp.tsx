@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import type { ComponentType, PropsWithChildren } from "react";
 import { App } from "@/App";
 import type { Adapters } from "@/domain/ports/adapters";
 import { advanceTime, createTestServices } from "./createTestServices";
@@ -6,6 +7,8 @@ import { advanceTime, createTestServices } from "./createTestServices";
 type TestAppOptions = NonNullable<Parameters<typeof createTestServices>[0]> & {
   /** Adapters that replace the simulator's. */
   adapters?: Partial<Adapters>;
+  /** A component that is rendered around the app. */
+  wrapper?: ComponentType<PropsWithChildren>;
 };
 
 /** Runs `action`, such as a simulator call, then advances the fake clock and renders the result. */
@@ -25,13 +28,13 @@ export async function pressControl(role: "button" | "radio" | "switch", name: st
 }
 
 /** Renders the real app, navigator included, on the simulator. It holds one SAC by default. */
-export async function createTestApp({ adapters, ...options }: TestAppOptions = {}) {
+export async function createTestApp({ adapters, wrapper, ...options }: TestAppOptions = {}) {
   const testServices = await createTestServices({
     overrideAdapters: () => adapters ?? {},
     ...options,
   });
   const { services, simulator } = testServices;
-  await render(<App services={services} />);
+  await render(<App services={services} />, { wrapper });
   // One list update interval, after which every unit in range has its row.
   await advanceAppTime(250);
 

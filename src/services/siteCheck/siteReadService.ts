@@ -16,7 +16,8 @@ export interface SiteReadState {
 /** "Read all": one read-only connection and one frame for each unit of the site check. */
 export interface SiteReadService {
   store: StoreApi<SiteReadState>;
-  readAllUnits(): Promise<void>;
+  /** Starts a run, which `store` reports. Does nothing during a run or another connection. */
+  readAllUnits(): void;
   skipCurrentUnit(): void;
   cancelReading(): void;
 }
@@ -66,23 +67,26 @@ export function createSiteReadService({
     });
   }
 
+  async function readUnits(units: readonly SiteUnit[]): Promise<void> {
+    isCancelled = false;
+    for (const [index, { device }] of units.entries()) {
+      if (isCancelled || access.store.getState().status !== "ready") break;
+      store.setState({ progress: { device, index, unitCount: units.length } });
+      // Each connect releases the previous link. Passing through `idle` would start a scan.
+      const outcome = await readUnit(device);
+      if (outcome === "cancelled") break;
+      siteCheck.updateUnit(device.id, outcome);
+    }
+    connection.disconnect();
+    store.setState({ progress: null });
+  }
+
   return {
     store,
-    async readAllUnits() {
-      if (store.getState().progress !== null || connection.store.getState().state !== "idle")
-        return;
-      isCancelled = false;
-      const units = getReadOrder(siteCheck.store.getState().check?.units ?? []);
-      for (const [index, { device }] of units.entries()) {
-        if (isCancelled || access.store.getState().status !== "ready") break;
-        store.setState({ progress: { device, index, unitCount: units.length } });
-        // Each connect releases the previous link. Passing through `idle` would start a scan.
-        const outcome = await readUnit(device);
-        if (outcome === "cancelled") break;
-        siteCheck.updateUnit(device.id, outcome);
-      }
-      connection.disconnect();
-      store.setState({ progress: null });
+    readAllUnits() {
+      const isBusy =
+        store.getState().progress !== null || connection.store.getState().state !== "idle";
+      if (!isBusy) void readUnits(getReadOrder(siteCheck.store.getState().check?.units ?? []));
     },
     skipCurrentUnit: () => finishRead?.({ failure: "skipped" }),
     cancelReading() {

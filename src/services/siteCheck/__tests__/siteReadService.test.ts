@@ -13,7 +13,7 @@ async function createSite() {
   const { siteRead } = site.services;
 
   async function readAllUnits(durationMs: number) {
-    void siteRead.readAllUnits();
+    siteRead.readAllUnits();
     await advanceTime(durationMs);
   }
   return {
