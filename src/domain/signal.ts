@@ -1,4 +1,3 @@
-export const MAX_SIGNAL_BAR_COUNT = 4;
 const RSSI_SAMPLE_COUNT = 3;
 
 export function appendRssiSample(samples: readonly number[], rssi: number): number[] {

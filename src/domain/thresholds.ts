@@ -1,8 +1,8 @@
 import type { ReadingName } from "./status";
 
-export const TEMPERATURE_WARNING_C = 60;
-export const TEMPERATURE_CRITICAL_C = 75;
-export const BATTERY_CRITICAL_PCT = 20;
+const TEMPERATURE_WARNING_C = 60;
+const TEMPERATURE_CRITICAL_C = 75;
+const BATTERY_CRITICAL_PCT = 20;
 
 export type Severity = "normal" | "warning" | "critical";
 
