@@ -57,6 +57,17 @@ export const DEVICE_TOURS: Record<string, Tour> = {
     await capture("scan-after-shutdown");
   },
 
+  async "unconfirmed shutdown"({ app, text, capture, openShopUnit }) {
+    await openShopUnit();
+    await app.simulate("setLatencies", { disconnectMs: 60_000 });
+    await app.startShutdownHold();
+    await app.waitForText(text.connection.shutdownTitle);
+    await app.scrollTo("top");
+    await capture("sac-shutting-down");
+    await app.waitForText(text.command.shutdownUnconfirmed);
+    await capture("scan-shutdown-unconfirmed");
+  },
+
   async "lost link"({ app, text, capture, openShopUnit }) {
     await openShopUnit();
     await app.simulate("setWriteMode", shop, "dropLink");

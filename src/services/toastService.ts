@@ -5,6 +5,7 @@ export type ToastMessage =
   | ({ kind: "commandResult" } & CommandResult)
   | { kind: "generatorStopped" }
   | { kind: "deviceShutDown" }
+  | { kind: "shutdownUnconfirmed" }
   | { kind: "deviceForgotten" }
   | { kind: "saveFailed" };
 

@@ -1,4 +1,4 @@
-import { NativeModules } from "react-native";
+import { NativeModules, Platform } from "react-native";
 import { STALLED } from "./fakes/fakeBlePlxModule";
 import { GATT_133_ERROR } from "./fakes/nativeError";
 import {
@@ -102,9 +102,14 @@ describe("scan", () => {
 });
 
 describe("connect", () => {
+  // Only Android reports a disconnect reason as an ATT status.
+  const KEY_FAILURE_KIND = Platform.OS === "android" ? "pairingLost" : "connectFailed";
+
   test.each([
     [{ errorCode: 200, attErrorCode: 14 }, "pairingLost"],
     [{ errorCode: 201, attErrorCode: 8 }, "connectFailed"],
+    [{ errorCode: 201, attErrorCode: 5 }, KEY_FAILURE_KIND],
+    [{ errorCode: 201, attErrorCode: 6 }, KEY_FAILURE_KIND],
     [{ errorCode: 204 }, "connectFailed"],
     [{ errorCode: 101 }, "unauthorized"],
   ])("maps %j to %s without a retry", async (error, expectedKind) => {

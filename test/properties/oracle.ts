@@ -146,7 +146,7 @@ export class Oracle implements RadioObserver {
       this.counts.shutdownToast += 1;
       this.checkInvariant(
         "no shutdown message without its ack and disconnect",
-        this.shutDownLinks.delete(link) && link.state !== "open",
+        this.shutDownLinks.delete(link) && link.state === "lost",
       );
     } else if (toast.kind === "commandResult" && toast.outcome.state === "acked") {
       this.counts.success += 1;

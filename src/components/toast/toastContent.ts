@@ -52,6 +52,12 @@ export function getToastContent(
       return { tone: "info", title: t("command.generatorStopped") };
     case "deviceShutDown":
       return { tone: "success", title: t("command.deviceShutDown") };
+    case "shutdownUnconfirmed":
+      return {
+        tone: "error",
+        title: t("command.shutdownUnconfirmed"),
+        detail: t("command.shutdownUnconfirmedDetail"),
+      };
     case "deviceForgotten":
       return {
         tone: "info",

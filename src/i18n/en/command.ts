@@ -20,12 +20,14 @@ export const command = {
   rejected: "Device refused the change",
   busyDetail: "The unit is busy. Try again in a moment.",
   timeout: "No response",
-  timeoutDetail: "Check the readings before you try again.",
+  timeoutDetail: "It may still have acted. Check the readings first.",
   unknown: "Connection lost before the device confirmed",
   unknownDetail: "It may or may not have acted. Check the unit before you try again.",
   insecureDetail: "The unit didn't take the command.",
   generatorStopped: "Start the generator first",
   deviceShutDown: "Device shut down",
+  shutdownUnconfirmed: "Shutdown not confirmed",
+  shutdownUnconfirmedDetail: "The unit accepted it but may still be running. Check the unit.",
   confirm: {
     reset: {
       title: "Reset {{name}}?",

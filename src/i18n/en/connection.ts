@@ -35,7 +35,8 @@ export const connection = {
     },
     linkLost: {
       title: "Connection lost",
-      remedy: "Move closer and check that the unit is powered.",
+      remedy:
+        "Move closer and check that the unit is powered. If it keeps happening, forget the unit in your phone's Bluetooth settings.",
     },
     noStatus: {
       title: "The unit sent no readings",

@@ -23,12 +23,15 @@ export const command: Translation<typeof english> = {
   rejected: "L’appareil a refusé le changement",
   busyDetail: "Il est occupé. Réessayez dans un instant.",
   timeout: "Aucune réponse",
-  timeoutDetail: "Vérifiez les relevés avant de réessayer.",
+  timeoutDetail: "La commande a pu être exécutée. Vérifiez d’abord les relevés.",
   unknown: "Connexion perdue avant la confirmation",
   unknownDetail: "La commande a pu être exécutée ou non. Vérifiez l’appareil avant de réessayer.",
   insecureDetail: "L’appareil n’a pas pris la commande.",
   generatorStopped: "Démarrez d’abord le groupe",
   deviceShutDown: "Appareil éteint",
+  shutdownUnconfirmed: "Extinction non confirmée",
+  shutdownUnconfirmedDetail:
+    "L’appareil l’a acceptée mais fonctionne peut-être encore. Vérifiez-le.",
   confirm: {
     reset: {
       title: "Redémarrer {{name}}\u00A0?",

@@ -38,7 +38,8 @@ export const connection: Translation<typeof english> = {
     },
     linkLost: {
       title: "Connexion perdue",
-      remedy: "Rapprochez-vous et vérifiez que l’appareil est sous tension.",
+      remedy:
+        "Rapprochez-vous et vérifiez que l’appareil est sous tension. Si cela persiste, oubliez-le dans les réglages Bluetooth du téléphone.",
     },
     noStatus: {
       title: "Aucun relevé reçu",

@@ -11,6 +11,8 @@ const ANDROID_GATT_ERROR: number = 133;
 const ANDROID_AUTHENTICATION_FAILURE: number = 137;
 /** `CBError.peerRemovedPairingInformation`, which some iOS versions report as an ATT status. */
 const IOS_PEER_REMOVED_PAIRING: number = 14;
+/** The disconnect reasons "authentication failure" and "key missing", which Android reports as ATT statuses. */
+const ANDROID_KEY_FAILURE_REASONS: readonly unknown[] = [5, 6];
 
 type KindsByCode = Partial<Record<BleErrorCode, BleErrorKind>>;
 
@@ -50,6 +52,9 @@ const PROTECTED_OPERATION_CODES = [
 
 function isPairingLost({ errorCode, iosErrorCode, attErrorCode }: NativeError): boolean {
   if (iosErrorCode === IOS_PEER_REMOVED_PAIRING) return true;
+  if (errorCode === BleErrorCode.DeviceDisconnected) {
+    return Platform.OS === "android" && ANDROID_KEY_FAILURE_REASONS.includes(attErrorCode);
+  }
   return (
     errorCode === BleErrorCode.DeviceConnectionFailed && attErrorCode === IOS_PEER_REMOVED_PAIRING
   );

@@ -38,4 +38,8 @@ export function attachCommandFeedback({
     toasts.showToast({ kind: "generatorStopped" });
   });
   connection.events.on("shutDown", () => toasts.showToast({ kind: "deviceShutDown" }));
+  connection.events.on("shutdownUnconfirmed", () => {
+    playHaptic("error");
+    toasts.showToast({ kind: "shutdownUnconfirmed" });
+  });
 }

@@ -28,8 +28,10 @@ type ConnectionEvents = {
   frame: { device: DeviceIdentity; frame: StatusFrame };
   /** Ends every attempt, also a failed one. No frame of that link follows. */
   linkClosed: { device: DeviceIdentity };
-  /** An acked shutdown has ended its link. */
+  /** The unit has acked a shutdown and dropped its link. */
   shutDown: { device: DeviceIdentity };
+  /** The app or the phone ended the link after an acked shutdown, so the unit may still be running. */
+  shutdownUnconfirmed: { device: DeviceIdentity };
 };
 
 /**
@@ -92,7 +94,9 @@ export function createConnectionService({
     } else if (connection.state === "ready") {
       cancelTimeout = startForegroundTimeout(lifecycle, EXPECTED_DISCONNECT_TIMEOUT_MS, dropLink);
     } else if (connection.expectedDisconnect === "shutdown" && connection.device) {
-      events.emit("shutDown", { device: connection.device });
+      events.emit(session?.isLinkLost() ? "shutDown" : "shutdownUnconfirmed", {
+        device: connection.device,
+      });
     }
   }
 

@@ -34,6 +34,8 @@ const CONNECTION_ERRORS: Partial<Record<BleErrorKind, ConnectionError>> = {
 export interface LinkSession {
   writeCommand(bytes: Uint8Array, signal: AbortSignal): Promise<void>;
   refreshRssi(): Promise<void>;
+  /** Returns whether the platform has just reported the end of the link, as opposed to the app ending it. */
+  isLinkLost(): boolean;
   /** Releases the link without a `linkEnded` event. Idempotent. */
   close(): void;
 }
@@ -100,6 +102,8 @@ export function openLinkSession({
 
   function handleLinkLoss(): void {
     if (phase !== "open") return;
+    // Units often drop the link when pairing is refused. A reconnect would only ask again.
+    if (security === "pairing") setSecurity("failed");
     phase = "lost";
     cancelTimers();
     closeTimer = setTimeout(close, LATE_FRAME_WINDOW_MS);
@@ -156,11 +160,7 @@ export function openLinkSession({
   }
 
   /** Pairs on a read, because a command that triggered pairing would first travel unencrypted. */
-  async function verifySecurity(openLink: BleLink, isStatusReadable: boolean): Promise<void> {
-    setDeadline(PAIRING_TIMEOUT_MS, () => setSecurity("failed"));
-    pairingTimer = setTimeout(() => setSecurity("pairing"), PAIRING_DETECTION_MS);
-    await openLink.ensureBond();
-    if (phase !== "open" || !isStatusReadable) return;
+  async function verifyByRead(openLink: BleLink): Promise<void> {
     await openLink.readStatus();
     setSecurity("verified");
   }
@@ -178,7 +178,11 @@ export function openLinkSession({
     const { isStatusReadable } = await link.discoverServices();
     if (phase !== "open") return;
 
-    await verifySecurity(link, isStatusReadable).catch(handleError);
+    setDeadline(PAIRING_TIMEOUT_MS, () => setSecurity("failed"));
+    pairingTimer = setTimeout(() => setSecurity("pairing"), PAIRING_DETECTION_MS);
+    // A refused bond ends the sequence here, because a subscription would open the dialog again.
+    await link.ensureBond();
+    if (phase === "open" && isStatusReadable) await verifyByRead(link).catch(handleError);
     if (phase === "open") link.monitorStatus(handleNotification, handleError);
   }
 
@@ -186,6 +190,7 @@ export function openLinkSession({
 
   return {
     close,
+    isLinkLost: () => phase === "lost",
     async writeCommand(bytes, signal) {
       if (link === null || phase !== "open") throw new BleError("linkLost");
       try {

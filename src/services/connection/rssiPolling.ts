@@ -20,12 +20,17 @@ export function pollRssiWhileReady({
 
   function startPolling(): void {
     let isReading = false;
-    timer = setInterval(async () => {
+
+    async function pollRssi(): Promise<void> {
       if (isReading || !lifecycle.isForeground() || commands.store.getState().pending) return;
       isReading = true;
       await connection.refreshRssi();
       isReading = false;
-    }, RSSI_POLL_INTERVAL_MS);
+    }
+
+    timer = setInterval(pollRssi, RSSI_POLL_INTERVAL_MS);
+    // After a reconnect, or at launch, no advertisement has supplied a value.
+    if (connection.store.getState().rssi === null) void pollRssi();
   }
 
   connection.store.subscribe(({ state }, previous) => {

@@ -39,7 +39,7 @@ describe("shutdown", () => {
 
   test.each([
     [4999, true, ["acked"]],
-    [5000, false, ["acked", "deviceShutDown"]],
+    [5000, false, ["acked", "shutdownUnconfirmed"]],
   ])(
     "on a link that stays up, is after %i ms connected: %p",
     async (elapsedMs, isConnected, names) => {
@@ -50,6 +50,15 @@ describe("shutdown", () => {
       expect([simulator.isConnected(SAC.id), getToastNames()]).toEqual([isConnected, names]);
     },
   );
+
+  test("is unconfirmed when Bluetooth goes off before the unit disconnects", async () => {
+    const { services, sendOp, getToastNames } = await createSystemOpBench({
+      latencies: { disconnectMs: 60_000 },
+    });
+    await sendOp("shutdown", 500);
+    services.access.store.setState({ status: "bluetoothOff" });
+    expect(getToastNames()).toEqual(["acked", "shutdownUnconfirmed"]);
+  });
 
   test("blocks commands between the ack and the disconnect", async () => {
     const { services, sendOp } = await createSystemOpBench({ latencies: { disconnectMs: 1000 } });

@@ -31,6 +31,7 @@ test.each([
   const bench = await createConnectedServices(overrideLink({ readRssi }));
   bench.simulator.setAckMode(SAC.id, "silent");
   await advanceTime(1000);
+  readRssi.mockClear();
   changeState(bench);
   await advanceTime(2000);
   expect(readRssi).toHaveBeenCalledTimes(expectedCount);
@@ -41,4 +42,9 @@ test("starts no poll while the previous one is pending", async () => {
   await createConnectedServices(overrideLink({ readRssi }));
   await advanceTime(10_000);
   expect(readRssi).toHaveBeenCalledTimes(1);
+});
+
+test("reads the RSSI at once when no advertisement has supplied one", async () => {
+  const { services } = await createConnectedServices(overrideLink({ readRssi: async () => -72 }));
+  expect(services.connection.store.getState().rssi).toBe(-72);
 });

@@ -75,6 +75,14 @@ describe.each([
     expect(simulator.getConnectAttemptCount(SAC.id)).toBe(1);
   });
 
+  test("counts a link loss while pairing as a refusal", async () => {
+    const { services, simulator } = await connectWithPairingState("pending");
+    await advanceTime(3000);
+    simulator.simulateLinkLoss(SAC.id);
+    await advanceTime(60_000);
+    expect(getConnection(services)).toMatchObject({ state: "disconnected", security: "failed" });
+  });
+
   test("verifies a new link on Pair", async () => {
     const { services, simulator } = await connectWithPairingState("refused");
     simulator.setPairingState(SAC.id, "paired");
@@ -119,4 +127,11 @@ test("is disconnected, not ready, when the connect itself needs pairing", async 
     }),
   });
   expect(getConnection(services)).toMatchObject({ state: "disconnected", security: "failed" });
+});
+
+test("does not subscribe after a refused bond", async () => {
+  const monitorStatus = jest.fn();
+  const ensureBond = () => Promise.reject(new BleError("pairingRequired"));
+  await createConnectedServices(overrideLink({ ensureBond, monitorStatus }));
+  expect(monitorStatus).not.toHaveBeenCalled();
 });
