@@ -5,10 +5,14 @@ const MIN_OUTPUT_VOLTS = 10;
 
 export type Notice = "noOutput" | "generatorNotSupplying";
 
+export function isOutputMissing(vout: number): boolean {
+  return vout < MIN_OUTPUT_VOLTS;
+}
+
 /** Returns the most severe notice that a changeover's frame supports. */
 export function getNotice(status: DeviceStatus | null): Notice | null {
   if (status?.type !== "SAC") return null;
-  if (status.vout < MIN_OUTPUT_VOLTS) return "noOutput";
+  if (isOutputMissing(status.vout)) return "noOutput";
   if (status.generatorOn && status.source !== "GEN") return "generatorNotSupplying";
   return null;
 }

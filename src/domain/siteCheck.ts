@@ -1,7 +1,16 @@
 import { z } from "zod/v3";
 import { DEVICE_TYPES, type DeviceIdentity, getDeviceIdentity } from "./device";
-import { type DeviceStatus, getReading, READING_NAMES, type ReadingName } from "./status";
-import { getReadingSeverity, type Severity } from "./thresholds";
+import { isOutputMissing } from "./notices";
+import {
+  type DeviceStatus,
+  getReading,
+  getSource,
+  getSwitchState,
+  POWER_SOURCES,
+  READING_NAMES,
+} from "./status";
+import { getReadingSeverity } from "./thresholds";
+import { timestampSchema } from "./timestamp";
 
 const READ_FAILURES = [
   "timeout",
@@ -12,24 +21,28 @@ const READ_FAILURES = [
   "unsupportedFirmware",
   "pairingRequired",
   "skipped",
+  "unreadSinceReset",
 ] as const;
 
 export type ReadFailure = (typeof READ_FAILURES)[number];
 
-/** All times are epoch milliseconds. */
 export const siteUnitSchema = z.object({
   device: z.object({ id: z.string(), type: z.enum(DEVICE_TYPES), advertisedName: z.string() }),
   isExcluded: z.boolean(),
   result: z
     .object({
-      checkedAt: z.number(),
+      checkedAt: timestampSchema,
       faultCode: z.number(),
+      /** Set for a SAC. */
+      source: z.enum(POWER_SOURCES).nullable(),
+      /** Set for an AESB or SAPS. */
+      isPowerOn: z.boolean().nullable(),
       readings: z.record(z.enum(READING_NAMES), z.number()),
     })
     .nullable(),
-  /** Why the latest read failed. An earlier `result` stays. */
+  /** Why `result` is missing or outdated. */
   failure: z.enum(READ_FAILURES).nullable(),
-  lastResetAt: z.number().nullable(),
+  lastResetAt: timestampSchema.nullable(),
 });
 
 export type SiteUnit = z.infer<typeof siteUnitSchema>;
@@ -75,28 +88,51 @@ export function createUnitResult(status: DeviceStatus): UnitResult {
     const value = getReading(status, name);
     if (value !== null) readings[name] = value;
   }
-  return { checkedAt: status.receivedAt, faultCode: status.faultCode, readings };
+  return {
+    checkedAt: status.receivedAt,
+    faultCode: status.faultCode,
+    source: getSource(status),
+    isPowerOn: getSwitchState(status, "power"),
+    readings,
+  };
 }
 
-export function getResultSeverity({ readings }: UnitResult, name: ReadingName): Severity {
-  return getReadingSeverity(name, readings[name] ?? null);
+export type UnitProblem = "fault" | "noOutput" | "veryHot" | "hot" | "batteryLow";
+
+/** Returns what the Device screen would flag for the same frame, the most severe first. */
+export function getProblems({ faultCode, source, readings }: UnitResult): UnitProblem[] {
+  const { vout, tempC = null, batteryPct = null } = readings;
+  const temperatureSeverity = getReadingSeverity("tempC", tempC);
+  const problems: UnitProblem[] = [];
+  if (faultCode !== 0) problems.push("fault");
+  if (source !== null && vout !== undefined && isOutputMissing(vout)) problems.push("noOutput");
+  if (temperatureSeverity === "critical") problems.push("veryHot");
+  if (temperatureSeverity === "warning") problems.push("hot");
+  if (getReadingSeverity("batteryPct", batteryPct) !== "normal") problems.push("batteryLow");
+  return problems;
+}
+
+export function isCriticalProblem(problem: UnitProblem): boolean {
+  return problem !== "hot" && problem !== "batteryLow";
+}
+
+export function isUnitChecked({ result, failure }: SiteUnit): boolean {
+  return result !== null && failure === null;
 }
 
 export const UNIT_GROUPS = ["attention", "toCheck", "checked", "excluded"] as const;
 export type UnitGroup = (typeof UNIT_GROUPS)[number];
 
-export function getUnitGroup({ isExcluded, result, failure }: SiteUnit): UnitGroup {
-  if (isExcluded) return "excluded";
-  if (result === null || failure !== null) return "toCheck";
-  const isHealthy =
-    result.faultCode === 0 &&
-    READING_NAMES.every((name) => getResultSeverity(result, name) === "normal");
-  return isHealthy ? "checked" : "attention";
+/** A known problem stays under `attention` when a later read fails. */
+export function getUnitGroup(unit: SiteUnit): UnitGroup {
+  if (unit.isExcluded) return "excluded";
+  if (unit.result && getProblems(unit.result).length > 0) return "attention";
+  return isUnitChecked(unit) ? "checked" : "toCheck";
 }
 
 /** Returns the units that "Read all" visits, the unchecked ones first. */
 export function getReadOrder(units: readonly SiteUnit[]): SiteUnit[] {
   const included = units.filter(({ isExcluded }) => !isExcluded);
-  const unchecked = included.filter((unit) => getUnitGroup(unit) === "toCheck");
+  const unchecked = included.filter((unit) => !isUnitChecked(unit));
   return [...new Set([...unchecked, ...included])];
 }

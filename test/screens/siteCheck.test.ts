@@ -75,6 +75,34 @@ test("a checked unit shows its readings, No fault and the time", async () => {
   expect(getUnitRow("4F2A")).toHaveTextContent(/228\.9 V · 41\.2 °C · 87 %.*No fault · 14:05/);
 });
 
+test("a changeover without output needs attention", async () => {
+  const { simulator } = await openSiteCheck();
+  simulator.setReadings(SAC.id, { vout: 0 });
+  await readAllUnits(1000);
+
+  expect(getUnitRow("4F2A")).toHaveTextContent(/No output voltage · 14:05/);
+});
+
+test("a known fault stays visible when the next read fails", async () => {
+  const { simulator } = await openSiteCheck();
+  simulator.setFaultCode(SAC.id, 17);
+  await readAllUnits(1000);
+  simulator.setConnectionAllowed(SAC.id, false);
+  await readAllUnits(1000);
+
+  expect(getUnitRow("4F2A")).toHaveTextContent(/Fault code 17 · 14:05.*Couldn't connect/);
+});
+
+test("Scan for more units adds a unit that the first scan missed", async () => {
+  const { addDevice } = await openSiteCheck();
+  await advanceAppTime(10_000);
+  addDevice(AESB);
+  await pressButton("Scan for more units");
+  await advanceAppTime(500);
+
+  expectText("0 of 2");
+});
+
 test("a site without units shows the empty state", async () => {
   await openSiteCheck([]);
   await advanceAppTime(10_000);

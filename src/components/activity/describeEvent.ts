@@ -56,8 +56,9 @@ function formatEarlierTime({ format }: Locale, time: number, eventTime: number):
 
 function describeFoundTime(
   locale: Locale,
-  { at, foundSince }: { at: number; foundSince?: number },
+  { at, foundSince, wasPresent }: { at: number; foundSince?: number; wasPresent?: boolean },
 ): string | null {
+  if (wasPresent) return locale.t("history.activity.wasPresent");
   if (foundSince === undefined) return null;
   return locale.t("history.activity.foundSince", {
     time: formatEarlierTime(locale, foundSince, at),

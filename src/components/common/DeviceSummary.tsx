@@ -4,14 +4,14 @@ import { useDisplayName, useIsRemembered } from "@/composition/selectors";
 import { AppText } from "@/design-system/AppText";
 import { Icon } from "@/design-system/Icon";
 import { SPACE } from "@/design-system/tokens";
-import { type DeviceIdentity, getIdSuffix } from "@/domain/device";
+import type { DeviceIdentity } from "@/domain/device";
 import { DeviceBadge } from "./DeviceBadge";
 
 interface DeviceSummaryProps {
   device: DeviceIdentity;
   isMuted?: boolean;
-  /** Shows the id suffix beside the name, where no caption line has room for it. */
-  showsIdSuffix?: boolean;
+  /** A short caption beside the name. */
+  nameSuffix?: string;
   /** Caption lines under the name. */
   children: ReactNode;
   trailing?: ReactNode;
@@ -21,7 +21,7 @@ interface DeviceSummaryProps {
 export function DeviceSummary({
   device,
   isMuted = false,
-  showsIdSuffix = false,
+  nameSuffix,
   children,
   trailing,
 }: DeviceSummaryProps): ReactElement {
@@ -31,7 +31,7 @@ export function DeviceSummary({
     <View style={styles.row}>
       <DeviceBadge type={device.type} isMuted={isMuted} />
       <View style={styles.text}>
-        <View style={styles.name}>
+        <View style={[styles.name, nameSuffix !== undefined && styles.nameWithSuffix]}>
           <AppText
             variant="rowTitle"
             color={isMuted ? "secondaryText" : "text"}
@@ -40,9 +40,9 @@ export function DeviceSummary({
             {name}
           </AppText>
           {isRemembered && <Icon name="star" size={18} color="solarAccent" />}
-          {showsIdSuffix && (
-            <AppText variant="caption" color="secondaryText" style={styles.idSuffix}>
-              {getIdSuffix(device.id)}
+          {nameSuffix !== undefined && (
+            <AppText variant="caption" color="secondaryText">
+              {nameSuffix}
             </AppText>
           )}
         </View>
@@ -62,6 +62,6 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1, gap: 1 },
   name: { flexDirection: "row", alignItems: "center", gap: 4 },
-  idSuffix: { marginLeft: 4, flexShrink: 0 },
+  nameWithSuffix: { flexWrap: "wrap", rowGap: 0, columnGap: 6 },
   nameText: { flexShrink: 1 },
 });

@@ -1,22 +1,22 @@
 import type { ReactElement } from "react";
-import { RefreshControl, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 import { useServices } from "@/composition/ServicesContext";
 import { useDevices, useDiscovery, useScan, useStorageProblem } from "@/composition/selectors";
 import { ScreenList } from "@/design-system/ScreenList";
 import { SectionLabel } from "@/design-system/SectionLabel";
-import { useColors } from "@/design-system/theme";
 import { SPACE } from "@/design-system/tokens";
 import { useLocale } from "@/i18n/LocaleProvider";
 import { DeviceListHeader } from "./DeviceListHeader";
 import { DiscoveredRow } from "./DiscoveredRow";
 import { NotInRangeRow } from "./NotInRangeRow";
 import { buildScanItems, matchesFilter, type ScanItem, type TypeFilter } from "./scanItems";
+import { useScanRefreshControl } from "./useScanRefreshControl";
 
 export function DeviceList({ filter }: { filter: TypeFilter }): ReactElement {
   const { t } = useLocale();
-  const colors = useColors();
-  const { discovery, scan } = useServices();
+  const refreshControl = useScanRefreshControl();
+  const { discovery } = useServices();
   const remembered = useDevices((state) => state.remembered);
   const hasCompletedScan = useScan((state) => state.hasCompletedScan);
   const hasError = useScan(({ error }) => error !== null);
@@ -57,16 +57,7 @@ export function DeviceList({ filter }: { filter: TypeFilter }): ReactElement {
         ) : undefined
       }
       ListHeaderComponentStyle={[styles.header, isEmpty && styles.emptyHeader]}
-      // The header shows the spinner. A pinned refresh control would move every row when the scan ends.
-      refreshControl={
-        <RefreshControl
-          refreshing={false}
-          onRefresh={scan.refreshScan}
-          tintColor={colors.text}
-          colors={[colors.text]}
-          progressBackgroundColor={colors.surface}
-        />
-      }
+      refreshControl={refreshControl}
       // A scroll cancels the touch, so its drag events take over.
       onTouchStart={holdRows}
       onTouchEnd={releaseRows}

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { useLastStatus } from "@/composition/historySelectors";
+import { useDiscovery } from "@/composition/selectors";
 import { AppText } from "@/design-system/AppText";
 import { Stripes } from "@/design-system/Stripes";
 import { Touchable } from "@/design-system/Touchable";
@@ -29,7 +30,11 @@ export function NotInRangeRow({ device }: { device: RememberedDevice }): ReactEl
   const { t, format } = locale;
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const lastStatus = useLastStatus(device.id);
-  const age = format.formatAge(useAgeSeconds(lastStatus?.receivedAt ?? device.lastConnected));
+  const lastSeenAt = lastStatus?.receivedAt ?? device.lastConnected;
+  const ageSeconds = useAgeSeconds(lastSeenAt);
+  // After the clock was set back, the age is unknown.
+  const isInFuture = useDiscovery(({ updatedAt }) => lastSeenAt > updatedAt);
+  const age = isInFuture ? format.formatTimestamp(lastSeenAt) : format.formatAge(ageSeconds);
 
   return (
     <>

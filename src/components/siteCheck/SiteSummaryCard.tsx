@@ -7,21 +7,20 @@ import { Button } from "@/design-system/Button";
 import type { ColorName } from "@/design-system/palette";
 import { createThemedStyles, useColors } from "@/design-system/theme";
 import { LIMITED_FONT_SCALE, RADIUS, SPACE, TYPOGRAPHY } from "@/design-system/tokens";
-import { getUnitGroup, type SiteUnit } from "@/domain/siteCheck";
+import { useAnnouncement } from "@/design-system/useAnnouncement";
+import { getProblems, isCriticalProblem, isUnitChecked, type SiteUnit } from "@/domain/siteCheck";
 import { useLocale } from "@/i18n/LocaleProvider";
+import { joinCaption } from "../common/captions";
 import { ReadProgress } from "./ReadProgress";
 
 /** Above this count the segments are too narrow for gaps. */
 const MAX_SPACED_SEGMENT_COUNT = 24;
 
-function hasFault(unit: SiteUnit): boolean {
-  return getUnitGroup(unit) === "attention" && unit.result?.faultCode !== 0;
-}
-
 function getSegmentColor(unit: SiteUnit): ColorName {
-  const group = getUnitGroup(unit);
-  if (group === "attention") return hasFault(unit) ? "critical" : "warningIndicator";
-  return group === "checked" ? "success" : "surfaceVariant";
+  const problems = unit.result ? getProblems(unit.result) : [];
+  if (problems.length > 0)
+    return problems.some(isCriticalProblem) ? "critical" : "warningIndicator";
+  return isUnitChecked(unit) ? "success" : "surfaceVariant";
 }
 
 export function SiteSummaryCard({ units }: { units: readonly SiteUnit[] }): ReactElement {
@@ -32,8 +31,15 @@ export function SiteSummaryCard({ units }: { units: readonly SiteUnit[] }): Reac
   const progress = useSiteRead((state) => state.progress);
   const isBluetoothReady = useAccess(({ status }) => status === "ready");
   const includedUnits = units.filter(({ isExcluded }) => !isExcluded);
-  const checkedCount = includedUnits.filter((unit) => getUnitGroup(unit) !== "toCheck").length;
-  const faultCount = includedUnits.filter(hasFault).length;
+  const checkedCount = includedUnits.filter(isUnitChecked).length;
+  const faultCount = includedUnits.filter(({ result }) => result && result.faultCode !== 0).length;
+  const totalText = t("siteCheck.ofTotal", { total: includedUnits.length });
+  const faultText = faultCount > 0 ? t("siteCheck.faults", { count: faultCount }) : null;
+  useAnnouncement(
+    checkedCount > 0
+      ? joinCaption(t("siteCheck.unitsChecked"), `${checkedCount} ${totalText}`, faultText)
+      : undefined,
+  );
 
   return (
     <View style={styles.card}>
@@ -47,9 +53,7 @@ export function SiteSummaryCard({ units }: { units: readonly SiteUnit[] }): Reac
           maxFontSizeMultiplier={LIMITED_FONT_SCALE}
         >
           {checkedCount}
-          <Text
-            style={TYPOGRAPHY.primaryUnit}
-          >{` ${t("siteCheck.ofTotal", { total: includedUnits.length })}`}</Text>
+          <Text style={TYPOGRAPHY.primaryUnit}>{` ${totalText}`}</Text>
         </AppText>
         {progress ? (
           <Button
@@ -86,7 +90,7 @@ export function SiteSummaryCard({ units }: { units: readonly SiteUnit[] }): Reac
         <ReadProgress {...progress} />
       ) : (
         <AppText variant="detail" color={faultCount > 0 ? "critical" : "secondaryText"}>
-          {faultCount > 0 ? t("siteCheck.faults", { count: faultCount }) : t("siteCheck.readOnly")}
+          {faultText ?? t("siteCheck.readOnly")}
         </AppText>
       )}
     </View>

@@ -9,6 +9,8 @@ import { getUnitGroup, type SiteUnit, UNIT_GROUPS, type UnitGroup } from "@/doma
 import { useLocale } from "@/i18n/LocaleProvider";
 import { AccessBanner } from "../access/AccessBanner";
 import { ScanErrorBanner } from "../scan/ScanErrorBanner";
+import { useScanRefreshControl } from "../scan/useScanRefreshControl";
+import { SiteScanButton } from "./SiteScanButton";
 import { SiteSummaryCard } from "./SiteSummaryCard";
 import { SiteUnitRow } from "./SiteUnitRow";
 
@@ -25,6 +27,7 @@ function buildSiteItems(units: readonly SiteUnit[]): SiteItem[] {
 
 export function SiteUnitList({ units }: { units: readonly SiteUnit[] }): ReactElement {
   const { t } = useLocale();
+  const refreshControl = useScanRefreshControl();
   const isSaveFailed = useSiteCheck((state) => state.isSaveFailed);
   return (
     <ScreenList
@@ -36,6 +39,8 @@ export function SiteUnitList({ units }: { units: readonly SiteUnit[] }): ReactEl
           <SectionLabel>{t(`siteCheck.section.${item.group}`)}</SectionLabel>
         )
       }
+      refreshControl={refreshControl}
+      ListFooterComponent={<SiteScanButton />}
       ListHeaderComponentStyle={styles.header}
       ListHeaderComponent={
         <>

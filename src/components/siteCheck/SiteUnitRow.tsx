@@ -14,7 +14,7 @@ import type { SiteUnit } from "@/domain/siteCheck";
 import { useLocale } from "@/i18n/LocaleProvider";
 import { joinCaption } from "../common/captions";
 import { DeviceSummary } from "../common/DeviceSummary";
-import { getReadingsCaption, getUnitStatus, type UnitStatus } from "./unitStatus";
+import { getNameSuffix, getReadingsCaption, getStatusLines, type StatusLine } from "./unitStatus";
 
 function ExclusionButton({ unit: { device, isExcluded } }: { unit: SiteUnit }): ReactElement {
   const { t } = useLocale();
@@ -42,13 +42,18 @@ export function SiteUnitRow({ unit }: { unit: SiteUnit }): ReactElement {
     result ? null : (devices.get(device.id)?.rssi ?? null),
   );
 
-  const untriedStatus: UnitStatus = {
-    text: t(isRunning ? "siteCheck.queued" : "siteCheck.tapToConnect"),
-    color: "secondaryText",
-  };
-  const status: UnitStatus = isBeingRead
-    ? { text: t("siteCheck.reading"), color: "text" }
-    : (getUnitStatus(locale, unit) ?? untriedStatus);
+  function getVisibleLines(): StatusLine[] {
+    if (isExcluded) return [];
+    if (isBeingRead) return [{ text: t("siteCheck.reading"), color: "text" }];
+    const lines = getStatusLines(locale, unit);
+    if (lines.length > 0) return lines;
+    return [
+      {
+        text: t(isRunning ? "siteCheck.queued" : "siteCheck.tapToConnect"),
+        color: "secondaryText",
+      },
+    ];
+  }
 
   return (
     <View style={styles.row}>
@@ -57,7 +62,7 @@ export function SiteUnitRow({ unit }: { unit: SiteUnit }): ReactElement {
         onPress={() => connection.connect({ ...device, rssi })}
         style={styles.summary}
       >
-        <DeviceSummary device={device} isMuted={isExcluded} showsIdSuffix>
+        <DeviceSummary device={device} isMuted={isExcluded} nameSuffix={getNameSuffix(t, unit)}>
           <AppText variant="caption" color="secondaryText">
             {result
               ? getReadingsCaption(locale, result)
@@ -66,14 +71,14 @@ export function SiteUnitRow({ unit }: { unit: SiteUnit }): ReactElement {
                   rssi !== null && format.formatRssi(rssi),
                 )}
           </AppText>
-          {!isExcluded && (
-            <View style={styles.status}>
-              {status.icon && <Icon name={status.icon} size={18} color={status.color} />}
-              <AppText variant="caption" color={status.color} style={styles.statusText}>
-                {status.text}
+          {getVisibleLines().map(({ text, color, icon }) => (
+            <View key={text} style={styles.status}>
+              {icon && <Icon name={icon} size={18} color={color} />}
+              <AppText variant="caption" color={color} style={styles.statusText}>
+                {text}
               </AppText>
             </View>
-          )}
+          ))}
         </DeviceSummary>
       </Touchable>
       <View style={styles.trailing}>

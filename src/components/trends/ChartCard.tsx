@@ -5,7 +5,7 @@ import { AppText } from "@/design-system/AppText";
 import { Card } from "@/design-system/Card";
 import { createThemedStyles } from "@/design-system/theme";
 import { LIMITED_FONT_SCALE, SIZE, SPACE } from "@/design-system/tokens";
-import type { Interval } from "@/domain/history/samples";
+import type { Trend } from "@/domain/history/trend";
 import { useLocale } from "@/i18n/LocaleProvider";
 import { createTimeScale, type Scale } from "./chartGeometry";
 import { TimeAxis } from "./TimeAxis";
@@ -21,10 +21,10 @@ const CURSOR_TOLERANCE = 2;
 interface ChartCardProps {
   title: string;
   spokenSummary: string;
-  window: Interval;
+  trend: Trend;
   /** Shown beside the title, unless a finger is on the plot. */
   value?: ReactNode;
-  /** Returns what was recorded at `time`, or null in a gap. */
+  /** Returns what was recorded at `time`, or null. */
   describeTime(time: number, toleranceMs: number): string | null;
   renderPlot(timeScale: Scale): ReactNode;
   plotHeight: number;
@@ -36,7 +36,7 @@ interface ChartCardProps {
 export function ChartCard({
   title,
   spokenSummary,
-  window,
+  trend,
   value,
   describeTime,
   renderPlot,
@@ -58,11 +58,17 @@ export function ChartCard({
     onFinalize: () => setCursorX(null),
   });
 
-  const { start, end } = window;
-  const plot = width > 0 && renderPlot(createTimeScale(window, width));
+  const { start, end, gaps } = trend;
+  const plot = width > 0 && renderPlot(createTimeScale(trend, width));
   const msPerPoint = (end - start) / width;
   const cursorLeft = cursorX === null || width <= 0 ? null : Math.min(Math.max(cursorX, 0), width);
   const cursorTime = cursorLeft === null ? null : start + cursorLeft * msPerPoint;
+
+  function describeCursor(time: number): string {
+    const isInGap = gaps.some((gap) => gap.start < time && time < gap.end);
+    const text = isInGap ? null : describeTime(time, CURSOR_TOLERANCE * msPerPoint);
+    return text ?? t("history.trends.noReadings");
+  }
 
   return (
     <Card style={styles.card}>
@@ -74,8 +80,7 @@ export function ChartCard({
           value
         ) : (
           <AppText variant="rowTitle" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
-            {describeTime(cursorTime, CURSOR_TOLERANCE * msPerPoint) ??
-              t("history.trends.noReadings")}
+            {describeCursor(cursorTime)}
           </AppText>
         )}
       </View>
@@ -92,7 +97,7 @@ export function ChartCard({
             {cursorLeft !== null && <View style={[styles.cursor, { left: cursorLeft - 1 }]} />}
           </View>
           <View style={styles.timeAxis}>
-            <TimeAxis window={window} />
+            <TimeAxis window={trend} />
           </View>
         </View>
       </GestureDetector>

@@ -65,7 +65,7 @@ export function ReadingChart({ deviceId, trend, series }: ReadingChartProps): Re
   return (
     <ChartCard
       title={title}
-      window={trend}
+      trend={trend}
       plotHeight={READING_PLOT_HEIGHT}
       value={<LatestValue deviceId={deviceId} reading={reading} />}
       describeTime={describeTime}

@@ -17,6 +17,7 @@ import { createSeriesPaths, getValueBounds, layOutIntervals, type Scale } from "
 export const READING_PLOT_HEIGHT = 84;
 /** Keeps the stroke of a value on a bound inside the drawing. */
 const PLOT_INSET = 2;
+const STROKE_WIDTH = 1.8;
 
 const VOLTAGE_LIMITS = { min: 0, max: Infinity };
 
@@ -57,23 +58,25 @@ export function ReadingPlot({ series, gaps, timeScale }: ReadingPlotProps): Reac
   );
   const gridPath = ticks.map((tick) => `M0,${valueScale(tick)}H${plotWidth}`).join("");
   const gapPath = layOutIntervals(gaps, timeScale)
-    .map(({ left, width }) => `M${left},${PLOT_INSET}h${width}V${baselineY}H${left}Z`)
+    .map(({ left, width }) => `M${left},0h${width}V${READING_PLOT_HEIGHT}H${left}Z`)
     .join("");
 
   return (
     <>
       <Svg width="100%" height={READING_PLOT_HEIGHT}>
         <Path d={gridPath} stroke={colors.divider} />
-        <Path d={gapPath} fill={colors.surfaceVariant} fillOpacity={0.7} />
         <Path d={paths.fill} fill={colors[color]} fillOpacity={0.2} />
         <Path
           d={paths.envelope}
           fill={colors[color]}
           stroke={colors[color]}
-          strokeWidth={1.8}
+          strokeWidth={STROKE_WIDTH}
           strokeLinejoin="round"
           strokeLinecap="round"
         />
+        {/* Above the line, whose stroke would close a narrow gap. */}
+        <Path d={gapPath} fill={colors.surfaceVariant} />
+        <Path d={paths.edgeSpikes} stroke={colors[color]} strokeWidth={STROKE_WIDTH} />
       </Svg>
       {ticks.map((tick) => (
         <AppText

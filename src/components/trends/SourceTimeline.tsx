@@ -89,7 +89,7 @@ export function SourceTimeline({ trend }: { trend: Trend }): ReactElement {
   return (
     <ChartCard
       title={t("history.trends.source")}
-      window={trend}
+      trend={trend}
       plotHeight={BAR_HEIGHT}
       describeTime={describeTime}
       renderPlot={(timeScale) => <SourceBar spans={sourceSpans} timeScale={timeScale} />}

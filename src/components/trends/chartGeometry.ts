@@ -8,6 +8,11 @@ export type Scale = ScaleLinear<number, number>;
 /** In points. A shorter interval is widened to this, so that it stays visible. */
 const MIN_INTERVAL_WIDTH = 2;
 
+/** In points. A wider column is drawn as a flat band, because a slope would be an invented shape. */
+const MAX_SLOPED_COLUMN_WIDTH = 12;
+/** In points. A taller band is a dip or a peak rather than a line. */
+const MIN_SPIKE_HEIGHT = 4;
+
 /** In displayed units. It also keeps sensor noise from filling the height. */
 const BOUND_STEP = 10;
 
@@ -37,8 +42,9 @@ interface ChartPoint extends ValueRange {
 function getSegmentPoints(columns: TrendColumn[], timeScale: Scale): ChartPoint[] {
   return columns.flatMap(({ start, end, min, max, containsGap }, index) => {
     const times = [];
-    if (index === 0 && !containsGap) times.push(start);
-    if (index === columns.length - 1 && !containsGap) times.push(end);
+    const isWide = timeScale(end) - timeScale(start) > MAX_SLOPED_COLUMN_WIDTH;
+    if ((isWide || index === 0) && !containsGap) times.push(start);
+    if ((isWide || index === columns.length - 1) && !containsGap) times.push(end);
     if (times.length === 0) times.push((start + end) / 2);
     return times.map((time) => ({ x: timeScale(time), min, max }));
   });
@@ -49,6 +55,8 @@ interface SeriesPaths {
   envelope: string;
   /** The area below the band. */
   fill: string;
+  /** The dips and peaks that border a gap, whose band would otherwise cover them. */
+  edgeSpikes: string;
 }
 
 export function createSeriesPaths(
@@ -66,7 +74,16 @@ export function createSeriesPaths(
     ).digits(1);
     return segments.map((points) => generateArea(points)).join("");
   };
-  return { envelope: createPath(({ max }) => getY(max)), fill: createPath(() => baselineY) };
+  const edgeSpikes = segments
+    .flatMap((points) => points.filter((_, index) => index === 0 || index === points.length - 1))
+    .filter(({ min, max }) => getY(min) - getY(max) > MIN_SPIKE_HEIGHT)
+    .map(({ x, min, max }) => `M${x},${getY(min)}V${getY(max)}`)
+    .join("");
+  return {
+    envelope: createPath(({ max }) => getY(max)),
+    fill: createPath(() => baselineY),
+    edgeSpikes,
+  };
 }
 
 /**

@@ -8,7 +8,13 @@ function createUnit(id: string, changes: Partial<SiteUnit> = {}): SiteUnit {
   return { device: createDevice(id), ...emptyFields, ...changes };
 }
 
-const createResult = (readings = {}, faultCode = 0) => ({ checkedAt: 0, faultCode, readings });
+const createResult = (readings = {}, faultCode = 0) => ({
+  checkedAt: 0,
+  faultCode,
+  source: "GRID",
+  isPowerOn: null,
+  readings,
+});
 
 test.each<[Partial<SiteUnit>, string]>([
   [{}, "toCheck"],
@@ -18,6 +24,9 @@ test.each<[Partial<SiteUnit>, string]>([
   [{ result: createResult({ tempC: 60 }) }, "attention"],
   [{ result: createResult({ batteryPct: 20 }) }, "attention"],
   [{ result: createResult({}, 1) }, "attention"],
+  [{ result: createResult({}, 1), failure: "timeout" }, "attention"],
+  [{ result: createResult({ vout: 9.9 }) }, "attention"],
+  [{ result: { ...createResult({ vout: 0 }), source: null, isPowerOn: false } }, "checked"],
   [{ result: createResult({}, 1), isExcluded: true }, "excluded"],
 ])("a unit with %j is in the group %s", (changes, expectedGroup) => {
   expect(getUnitGroup(createUnit("a", changes))).toBe(expectedGroup);

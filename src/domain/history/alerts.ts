@@ -1,4 +1,4 @@
-import { getNotice } from "../notices";
+import { isOutputMissing } from "../notices";
 import { type DeviceStatus, getReading } from "../status";
 import { getReadingSeverity, type Severity } from "../thresholds";
 
@@ -21,7 +21,7 @@ const HYSTERESIS_OFFSETS: Record<AlertReading, number> = { vout: -10, tempC: 3, 
 function getSeverity(reading: AlertReading, value: number, status: DeviceStatus): Severity {
   if (reading !== "vout") return getReadingSeverity(reading, value);
   // An inverter or pump that is switched off has no output by design.
-  const hasNoOutput = status.type === "SAC" && getNotice({ ...status, vout: value }) === "noOutput";
+  const hasNoOutput = status.type === "SAC" && isOutputMissing(value);
   return hasNoOutput ? "critical" : "normal";
 }
 

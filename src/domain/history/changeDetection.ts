@@ -16,6 +16,15 @@ export interface Transition {
   foundSince: number | undefined;
 }
 
+function getObservation({ previous, status, foundSince }: Transition): {
+  at: number;
+  foundSince?: number;
+  wasPresent?: boolean;
+} {
+  const at = status.receivedAt;
+  return previous === null ? { at, wasPresent: true } : { at, foundSince };
+}
+
 /** Returns whether an accepted command explains the change of `op`. A command explains only one. */
 function takeAcceptedCommand(link: LinkRecord, op: Command["op"], status: DeviceStatus): boolean {
   const accepted = link.acceptedCommands.get(op);
@@ -62,7 +71,12 @@ export function detectFaultChanges(transition: Transition, link: LinkRecord): Hi
     events.push({ kind: "faultCleared", at, foundSince, code: previousCode, durationMs });
   }
   if (code !== 0) {
-    events.push({ kind: "faultRaised", at, foundSince, code, source: getSource(status) });
+    events.push({
+      kind: "faultRaised",
+      ...getObservation(transition),
+      code,
+      source: getSource(status),
+    });
   }
   link.faultRaisedAt = previous !== null && foundSince === undefined ? at : null;
   return events;
@@ -70,10 +84,10 @@ export function detectFaultChanges(transition: Transition, link: LinkRecord): Hi
 
 /** Updates `levels`. */
 export function detectThresholdCrossings(
-  { status, foundSince }: Transition,
+  transition: Transition,
   levels: AlertLevels,
 ): HistoryEvent[] {
-  const at = status.receivedAt;
+  const { status } = transition;
   const events: HistoryEvent[] = [];
   for (const reading of ALERT_READINGS) {
     const previous = levels[reading];
@@ -81,7 +95,14 @@ export function detectThresholdCrossings(
     const value = getReading(status, reading);
     if (level === previous || value === null) continue;
     levels[reading] = level;
-    events.push({ kind: "threshold", at, foundSince, reading, level, previous, value });
+    events.push({
+      kind: "threshold",
+      ...getObservation(transition),
+      reading,
+      level,
+      previous,
+      value,
+    });
   }
   return events;
 }

@@ -1,11 +1,9 @@
 import { z } from "zod/v3";
 import { POWER_SOURCES, SWITCH_NAMES } from "../status";
+import { timestampSchema } from "../timestamp";
 import { ALERT_READINGS, SEVERITIES } from "./alerts";
 
 export const MAX_EVENT_COUNT = 500;
-
-/** Epoch milliseconds within the range of `Date`: a date formatter throws on any other number. */
-export const timestampSchema = z.number().min(-8.64e15).max(8.64e15);
 
 const sourceSchema = z.enum(POWER_SOURCES);
 const switchSchema = z.enum(SWITCH_NAMES);
@@ -22,6 +20,8 @@ const baseSchema = z.object({ at: timestampSchema });
 const observationSchema = baseSchema.extend({
   /** Set when the change happened unobserved, between this time and `at`. */
   foundSince: timestampSchema.optional(),
+  /** Set when the unit's first frame already showed this, so that its start is unknown. */
+  wasPresent: z.boolean().optional(),
 });
 
 const changeSchema = observationSchema.extend({ isFromPhone: z.boolean() });

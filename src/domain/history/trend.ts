@@ -54,7 +54,7 @@ function selectSamples(samples: readonly Sample[], window: Interval): Sample[] {
 
   for (const sample of [...samples].reverse()) {
     if (sample.end < window.start || sample.start > window.end) continue;
-    if (run && sample.end > run.start) {
+    if (run && sample.end !== run.start) {
       laterRuns.push(run);
       run = undefined;
     }

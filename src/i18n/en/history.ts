@@ -76,6 +76,7 @@ export const history = {
     fromPhone: "From this phone",
     onUnit: "Seen on the unit",
     foundSince: "Happened after {{time}}",
+    wasPresent: "Already there when you connected",
     foundOnSource: "Found on {{source}}",
     previousSource: "{{wasOnSource}} at {{time}}",
     changed: {

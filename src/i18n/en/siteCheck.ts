@@ -20,6 +20,8 @@ export const siteCheck = {
   pairing: "Waiting for pairing",
   skip: "Skip",
   skipped: "Skipped",
+  unreadSinceReset: "Not read since its reset",
+  scanForMore: "Scan for more units",
   noFault: "No fault",
   resetAt: "reset {{time}}",
   exclude: "Exclude {{name}}",

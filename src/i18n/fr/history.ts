@@ -80,6 +80,7 @@ export const history: Translation<typeof english> = {
     fromPhone: "Depuis ce téléphone",
     onUnit: "Constaté sur l’appareil",
     foundSince: "Survenu après {{time}}",
+    wasPresent: "Déjà présent à la connexion",
     foundOnSource: "Trouvé sur {{source}}",
     previousSource: "{{wasOnSource}} à {{time}}",
     changed: {

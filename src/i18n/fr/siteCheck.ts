@@ -23,6 +23,8 @@ export const siteCheck: Translation<typeof english> = {
   pairing: "Association en attente",
   skip: "Passer",
   skipped: "Passé",
+  unreadSinceReset: "Non lu depuis son redémarrage",
+  scanForMore: "Chercher d’autres appareils",
   noFault: "Aucun défaut",
   resetAt: "redémarré {{time}}",
   exclude: "Exclure {{name}}",

@@ -1,8 +1,9 @@
 import { z } from "zod/v3";
 import { SEVERITIES } from "@/domain/history/alerts";
-import { historyEventSchema, timestampSchema } from "@/domain/history/events";
+import { historyEventSchema } from "@/domain/history/events";
 import type { Sample } from "@/domain/history/samples";
 import { CAPABILITIES, POWER_SOURCES, READING_NAMES } from "@/domain/status";
+import { timestampSchema } from "@/domain/timestamp";
 
 const sacStatusSchema = z.object({
   type: z.literal("SAC"),

@@ -36,8 +36,11 @@ export function attachHistoryRecording({
 }: RecordingDependencies): Unsubscribe {
   /** On the monotonic clock. Null until a link has delivered a frame. */
   let nextSaveAtMs: number | null = null;
+  /** Forgotten while connected: its next frame would otherwise start a history that has no Forget. */
+  let forgottenDeviceId: string | null = null;
 
   function recordInput(deviceId: string, input: RecorderInput): void {
+    if (deviceId === forgottenDeviceId) return;
     try {
       history.recordInput(deviceId, input);
     } catch {
@@ -78,9 +81,16 @@ export function attachHistoryRecording({
   });
   commands.events.on("settled", ({ command, outcome }) => recordCommand(command, outcome));
   commands.events.on("lateAck", (command) => recordCommand(command, { state: "lateAck" }));
-  devices.events.on("forgotten", ({ deviceId }) =>
-    notifyOnFailure(history.deleteHistory(deviceId)),
-  );
+  devices.events.on("forgotten", ({ deviceId }) => {
+    if (connection.store.getState().device?.id === deviceId) forgottenDeviceId = deviceId;
+    void notifyOnFailure(history.deleteHistory(deviceId));
+  });
+  devices.events.on("remembered", ({ deviceId }) => {
+    if (deviceId === forgottenDeviceId) forgottenDeviceId = null;
+  });
+  connection.store.subscribe(({ state }) => {
+    if (state === "connecting") forgottenDeviceId = null;
+  });
   devices.events.on("allForgotten", () => notifyOnFailure(history.deleteAllHistory()));
 
   return lifecycle.observeForeground((isForeground) => {

@@ -11,6 +11,7 @@ import {
   type SiteUnit,
   siteUnitSchema,
 } from "@/domain/siteCheck";
+import { timestampSchema } from "@/domain/timestamp";
 import type { CommandService } from "../commands/commandService";
 import type { ConnectionService } from "../connection/connectionService";
 import type { StatusService } from "../connection/statusService";
@@ -21,7 +22,7 @@ import { createStoredDocument } from "../storage/storedDocument";
 const SITE_CHECK_KEY = "busbar.siteCheck";
 
 const storedCheckSchema = z
-  .object({ startedAt: z.number(), units: z.array(z.unknown()) })
+  .object({ startedAt: timestampSchema, units: z.array(z.unknown()) })
   .nullable();
 
 export interface SiteCheckState {
@@ -73,6 +74,20 @@ export function createSiteCheckService({
   /** Unit records that failed validation. Every save writes them back unchanged. */
   let damagedUnits: unknown[] = [];
 
+  async function loadCheck(): Promise<void> {
+    store.setState({ isLoaded: false });
+    document.loadData(await storage.readItems([SITE_CHECK_KEY]).catch(() => null));
+    const stored = document.getData();
+    const records = stored?.units ?? [];
+    const units = records.flatMap((record) => siteUnitSchema.safeParse(record).data ?? []);
+    damagedUnits = records.filter((record) => !siteUnitSchema.safeParse(record).success);
+    store.setState({
+      isLoaded: true,
+      check: stored && { ...stored, units },
+      isSaveFailed: document.getProblem() !== null,
+    });
+  }
+
   async function saveCheck(check: SiteCheck | null): Promise<void> {
     store.setState({ check });
     const isSaved = await document.saveData(
@@ -102,6 +117,7 @@ export function createSiteCheckService({
   }
 
   async function clearCheck(): Promise<void> {
+    if (document.getProblem() === "readFailed") await loadCheck();
     damagedUnits = [];
     await document.eraseDamagedData();
     await saveCheck(null);
@@ -116,7 +132,9 @@ export function createSiteCheckService({
     const deviceStatus = status.store.getState().status;
     // The last frame of a link is recorded, so that a fault which the installer cleared shows as cleared.
     if (wasReady && current.state !== "ready" && previous.device && deviceStatus) {
-      updateUnit(previous.device.id, { result: createUnitResult(deviceStatus), failure: null });
+      // That frame precedes an acked reset, and does not show that the unit came back.
+      const failure = previous.expectedDisconnect === "reset" ? "unreadSinceReset" : null;
+      updateUnit(previous.device.id, { result: createUnitResult(deviceStatus), failure });
     }
   });
   commands.events.on("settled", ({ command, outcome }) => {
@@ -132,19 +150,10 @@ export function createSiteCheckService({
     store,
     updateUnit,
     clearCheck,
-    async loadCheck() {
-      document.loadData(await storage.readItems([SITE_CHECK_KEY]).catch(() => null));
-      const stored = document.getData();
-      const records = stored?.units ?? [];
-      const units = records.flatMap((record) => siteUnitSchema.safeParse(record).data ?? []);
-      damagedUnits = records.filter((record) => !siteUnitSchema.safeParse(record).success);
-      store.setState({
-        isLoaded: true,
-        check: stored && { ...stored, units },
-        isSaveFailed: document.getProblem() !== null,
-      });
-    },
+    loadCheck,
     collectFoundUnits() {
+      const { isLoaded, check } = store.getState();
+      if (isLoaded && check === null && document.getProblem() === "readFailed") void loadCheck();
       addFoundUnits();
       return discovery.store.subscribe(addFoundUnits);
     },

@@ -19,6 +19,18 @@ test("draws both the minimum and the maximum of every column", () => {
   expect(getEnvelope(columns)).toBe("M0,9L15,9L30,9L30,8L15,1L0,8Z");
 });
 
+test("draws a wide column as a flat band", () => {
+  const columns = [createColumn(0, 200, 1, 9), createColumn(200, 400, 8, 9)];
+  expect(getEnvelope(columns)).toBe("M0,9L20,9L20,9L40,9L40,8L20,8L20,1L0,1Z");
+});
+
+test("marks a dip that borders a gap", () => {
+  const columns = [createColumn(0, 100, 9, 9), createColumn(100, 200, 1, 9)];
+  expect(createSeriesPaths(columns, timeScale, (value) => 10 - value, 10).edgeSpikes).toBe(
+    "M20,9V1",
+  );
+});
+
 test("draws separate shapes on both sides of a gap", () => {
   const columns = [createColumn(0, 100, 5, 5), createColumn(500, 600, 7, 7)];
   expect(getEnvelope(columns)).toBe("M0,5L10,5L10,5L0,5ZM50,7L60,7L60,7L50,7Z");

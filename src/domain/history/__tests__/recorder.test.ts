@@ -167,3 +167,9 @@ describe("thresholds", () => {
     expect(getEvents("threshold")).toEqual([]);
   });
 });
+
+test("marks a fault in a unit's first frame as already present", () => {
+  const recorder = createTestRecorder();
+  recorder.recordFrame({ faultCode: 7 });
+  expect(recorder.getEvents("faultRaised")).toMatchObject([{ code: 7, wasPresent: true }]);
+});

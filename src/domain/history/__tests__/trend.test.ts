@@ -119,3 +119,14 @@ test.each([
 ])("finds at time %i, with a tolerance of 2, the interval %j", (time, expectedInterval) => {
   expect(findIntervalAt([{ start: 10, end: 20 }], time, 2)).toEqual(expectedInterval);
 });
+
+test("keeps a recording that lies in a gap of a later one after the clock was set back", () => {
+  const recorder = createTestRecorder();
+  recorder.recordFrames(5, { vout: 0 });
+  for (const offsetMs of [-HOUR_MS, 2 * HOUR_MS]) {
+    recorder.closeLink();
+    recorder.shiftClock(offsetMs);
+    recorder.recordFrames(5, { vout: 229 });
+  }
+  expect(getOutputSeries(getTrend(recorder, "day")).min).toBe(0);
+});

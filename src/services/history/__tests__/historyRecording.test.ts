@@ -202,16 +202,32 @@ describe("forgetting", () => {
     },
   );
 
-  test("starts a new history when the connected unit is forgotten", async () => {
-    const { services, simulator, relaunchApp } = await createConnectedServices();
-    await services.devices.rememberDevice(SAC);
-    simulator.setSource(SAC.id, "GRID");
+  async function forgetConnectedUnit() {
+    const app = await createConnectedServices();
+    await app.services.devices.rememberDevice(SAC);
     await advanceTime(20_000);
-    await services.devices.forgetDevice(SAC.id);
+    await app.services.devices.forgetDevice(SAC.id);
     await advanceTime(2000);
-    const relaunched = await relaunchApp();
-    expect(relaunched.services.history.getEvents(SAC.id)).toMatchObject([
-      { kind: "connected", source: "GRID" },
-    ]);
+    return app;
+  }
+
+  test("leaves no history of a unit that was forgotten while connected", async () => {
+    const { services, simulator } = await forgetConnectedUnit();
+    services.connection.disconnect();
+    await advanceTime();
+    expect(getHistoryKeys(simulator)).toEqual([]);
+  });
+
+  test("records a forgotten unit again when it is opened again", async () => {
+    const { services, connectDevice } = await forgetConnectedUnit();
+    await connectDevice();
+    expect(services.history.getEvents(SAC.id)).toMatchObject([{ kind: "connected" }]);
+  });
+
+  test("records a forgotten unit again when it is remembered again", async () => {
+    const { services } = await forgetConnectedUnit();
+    await services.devices.rememberDevice(SAC);
+    await advanceTime(1000);
+    expect(services.history.getEvents(SAC.id)).toMatchObject([{ kind: "connected" }]);
   });
 });

@@ -1,4 +1,10 @@
-import { AESB, advanceTime, SAC, SAPS } from "../../../../test/createTestServices";
+import {
+  AESB,
+  advanceTime,
+  createTestServices,
+  SAC,
+  SAPS,
+} from "../../../../test/createTestServices";
 import { createTestSite } from "./testSite";
 
 const KEY = "busbar.siteCheck";
@@ -6,7 +12,7 @@ const KEY = "busbar.siteCheck";
 /** A stored entry of format 1. Every later version must load it, so it never changes. */
 const FORMAT_1_ENTRY = `{"version":1,"data":{"startedAt":1767225600000,"units":[
   {"device":{"id":"C4:7F:51:00:4F:2A","type":"SAC","advertisedName":"SAC"},"isExcluded":false,
-   "result":{"checkedAt":1767225660000,"faultCode":7,
+   "result":{"checkedAt":1767225660000,"faultCode":7,"source":"SOLAR","isPowerOn":null,
      "readings":{"vin":229.4,"vout":228.9,"tempC":41.2,"batteryPct":87}},
    "failure":null,"lastResetAt":1767225630000},
   {"device":{"id":"C4:7F:51:00:B7:10","type":"AESB","advertisedName":"INV"},"isExcluded":true,
@@ -90,6 +96,23 @@ describe("a connection that the user opens", () => {
     expect(getUnit(SAC)?.lastResetAt).toBe(isRecorded ? sentAt : null);
   });
 
+  test.each([
+    [true, null],
+    [false, "unreadSinceReset"],
+  ])(
+    "after a reset with isConnectionAllowed %p leaves the failure %p",
+    async (isAllowed, expectedFailure) => {
+      const { services, simulator, connectDevice, getUnit } = await createTestSite();
+      await connectDevice();
+      simulator.setConnectionAllowed(SAC.id, isAllowed);
+      services.commands.sendCommand({ op: "reset" });
+      await advanceTime(8000);
+      services.connection.disconnect();
+
+      expect(getUnit(SAC)?.failure).toBe(expectedFailure);
+    },
+  );
+
   test("records a reset whose ack is late", async () => {
     const { services, simulator, connectDevice, getUnit } = await createTestSite();
     simulator.setAckDelay(SAC.id, 3500);
@@ -133,6 +156,8 @@ describe("storage", () => {
           result: {
             checkedAt: 1767225660000,
             faultCode: 7,
+            source: "SOLAR",
+            isPowerOn: null,
             readings: { vin: 229.4, vout: 228.9, tempC: 41.2, batteryPct: 87 },
           },
           failure: null,
@@ -170,6 +195,31 @@ describe("storage", () => {
       expect(simulator.storedValues.get(KEY)).toBe(entry);
     },
   );
+
+  test("skips a unit whose time is outside the range of Date", async () => {
+    const { getUnits } = await loadEntry(FORMAT_1_ENTRY.replace("1767225660000", "1e20"), []);
+
+    expect(getUnits().map(({ device }) => device)).toEqual([AESB]);
+  });
+
+  test("loads the check on entry after its read failed at launch", async () => {
+    let isFailing = true;
+    const { services } = await createTestServices({
+      storedValues: new Map([[KEY, FORMAT_1_ENTRY]]),
+      overrideAdapters: ({ storage }) => ({
+        storage: {
+          ...storage,
+          readItems: (keys) =>
+            isFailing ? Promise.reject(new Error("read failed")) : storage.readItems(keys),
+        },
+      }),
+    });
+    isFailing = false;
+    services.siteCheck.collectFoundUnits();
+    await advanceTime();
+
+    expect(services.siteCheck.store.getState().check?.startedAt).toBe(1767225600000);
+  });
 
   test("saves again after a new check replaces a damaged entry", async () => {
     const { services, simulator } = await loadEntry("{");

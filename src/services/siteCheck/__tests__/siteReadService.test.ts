@@ -35,6 +35,8 @@ test("records the fault and only the reported readings of each unit", async () =
   expect(getUnit(SAC)?.result).toEqual({
     checkedAt: startedAt + 1000,
     faultCode: 0,
+    source: "SOLAR",
+    isPowerOn: null,
     readings: { vin: 229.4, vout: 228.9, tempC: 41.2, batteryPct: 87 },
   });
   expect(getUnit(SAPS)?.result).toEqual({
