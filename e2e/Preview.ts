@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 import type { ScenarioName } from "../dev/scenarios";
 import type { Simulator } from "../dev/simulator/createSimulator";
 import type { Variant } from "./variants";
@@ -10,6 +10,8 @@ export const UNIT_IDS = {
   inverter: "C4:7F:51:A2:91:C7",
   pump: "C4:7F:51:A2:77:D0",
 };
+
+const PAUSE_LEAD_MS = 400;
 
 type ControlRole = "button" | "radio" | "switch";
 
@@ -43,6 +45,13 @@ export class Preview {
   /** Requires `page.clock.install()`. */
   advanceTime(durationMs: number) {
     return this.page.clock.runFor(durationMs);
+  }
+
+  /** Requires `page.clock.install()`. Skips a moment ahead, and retries when a busy machine misses it. */
+  pauseClock() {
+    return expect(async () => {
+      await this.page.clock.pauseAt((await this.page.evaluate(() => Date.now())) + PAUSE_LEAD_MS);
+    }).toPass({ intervals: [0] });
   }
 
   simulate<Method extends keyof Simulator>(method: Method, ...args: unknown[]) {

@@ -1,4 +1,4 @@
-import { expect, test } from "@playwright/test";
+import { test } from "@playwright/test";
 import { Preview, UNIT_IDS } from "../Preview";
 import { VARIANTS, type Variant } from "../variants";
 
@@ -33,10 +33,7 @@ export function defineTourTests(
 
           /** The app's clock stands still meanwhile, so that a short-lived state outlasts a slow audit. */
           async function capture(stateName: string) {
-            // The target time passes before the call arrives when the machine is busy.
-            await expect(async () => {
-              await page.clock.pauseAt((await page.evaluate(() => Date.now())) + ANIMATION_MS);
-            }).toPass({ intervals: [0] });
+            await app.pauseClock();
             await app.advanceTime(ANIMATION_MS);
             await inspectState(app, name, stateName);
             await page.clock.resume();

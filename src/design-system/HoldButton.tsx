@@ -10,6 +10,7 @@ import Animated, {
 import { AppText } from "./AppText";
 import { createThemedStyles } from "./theme";
 import { DURATION_MS, RADIUS, SPACE } from "./tokens";
+import { useAnnouncement } from "./useAnnouncement";
 
 /** How far a finger may drift, in points, before the hold is cancelled. */
 const MAX_DRIFT = 40;
@@ -36,6 +37,7 @@ export function HoldButton({
   const styles = useStyles();
   const [isHolding, setIsHolding] = useState(false);
   const text = isHolding ? holdingLabel : label;
+  useAnnouncement(`${label}. ${hint}`);
 
   // The native recognizer times the hold. Android fires overdue JavaScript timers on resume, which
   // could complete a hold that was interrupted.

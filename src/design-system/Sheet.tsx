@@ -15,7 +15,7 @@ import { DURATION_MS, RADIUS, SIZE, SPACE } from "./tokens";
 import { useAnnouncement } from "./useAnnouncement";
 
 const SCRIM_ENTERING = FadeIn.duration(DURATION_MS.sheet);
-const SHEET_EXITING = FadeOut.duration(DURATION_MS.control);
+const SHEET_EXITING = FadeOut.duration(DURATION_MS.sheet);
 const SHEET_TIMING = { duration: DURATION_MS.sheet };
 
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {

@@ -29,7 +29,7 @@ export function useIsSheetOpen(): boolean {
 
 interface SheetHostProps {
   children: ReactNode;
-  /** Drawn above the sheets. It can call `useIsSheetOpen`. */
+  /** Drawn above the sheets. */
   overlay: ReactNode;
 }
 
@@ -38,13 +38,15 @@ export function SheetHost({ children, overlay }: SheetHostProps): ReactElement {
   const [sheetCount, setSheetCount] = useState(0);
   return (
     <SheetCountContext value={setSheetCount}>
-      <PortalProvider shouldAddRootHost={false}>
-        <View collapsable={false} aria-hidden={sheetCount > 0} style={styles.content}>
-          {children}
-        </View>
-        <PortalHost name="root" />
-        <IsSheetOpenContext value={sheetCount > 0}>{overlay}</IsSheetOpenContext>
-      </PortalProvider>
+      <IsSheetOpenContext value={sheetCount > 0}>
+        <PortalProvider shouldAddRootHost={false}>
+          <View collapsable={false} aria-hidden={sheetCount > 0} style={styles.content}>
+            {children}
+          </View>
+          <PortalHost name="root" />
+          {overlay}
+        </PortalProvider>
+      </IsSheetOpenContext>
     </SheetCountContext>
   );
 }

@@ -1,10 +1,12 @@
 import { type ReactElement, useId } from "react";
 import { StyleSheet, View } from "react-native";
-import Svg, { Defs, Pattern, Rect } from "react-native-svg";
+import Svg, { Defs, Path, Pattern, Rect } from "react-native-svg";
 import { useColors } from "./theme";
 import { RADIUS } from "./tokens";
 
-const STRIPE_PERIOD = 12;
+const STRIPE_PERIOD = 16;
+/** The diagonal is drawn in the tile, because iOS ignores `patternTransform`. */
+const STRIPE_PATH = "M0 0H8L0 8ZM16 0V8L8 16H0Z";
 
 /** Fills its parent with the "no live data" background. Render it before the parent's content. */
 export function Stripes({ borderRadius = RADIUS.card }: { borderRadius?: number }): ReactElement {
@@ -26,14 +28,8 @@ export function Stripes({ borderRadius = RADIUS.card }: { borderRadius?: number 
             width={STRIPE_PERIOD}
             height={STRIPE_PERIOD}
             patternUnits="userSpaceOnUse"
-            patternTransform="rotate(45)"
           >
-            <Rect
-              width={STRIPE_PERIOD / 2}
-              height={STRIPE_PERIOD}
-              fill={colors.background}
-              opacity={0.7}
-            />
+            <Path d={STRIPE_PATH} fill={colors.background} opacity={0.7} />
           </Pattern>
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${patternId})`} />

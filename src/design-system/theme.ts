@@ -23,7 +23,7 @@ export function createThemedStyles<
   };
 }
 
-const COMPACT_WIDTH = 350;
+const COMPACT_WIDTH = 370;
 
 /** Returns whether a narrow phone or large text leaves too little room for side-by-side layouts. */
 export function useIsCompactLayout(): boolean {

@@ -11,6 +11,7 @@ export function normalizeName(text: string): string {
   return text
     .replace(INVISIBLE_CHARACTERS, "")
     .replace(WHITESPACE_AND_CONTROLS, " ")
+    .replace(BLANK_TEXT, "")
     .trim()
     .normalize("NFC");
 }
@@ -23,7 +24,7 @@ export interface ParsedNickname {
 }
 
 export function parseNickname(input: string): ParsedNickname {
-  const text = normalizeName(input).replace(BLANK_TEXT, "");
+  const text = normalizeName(input);
   const codePointCount = [...text].length;
   return { nickname: text || null, codePointCount, isValid: codePointCount <= MAX_NICKNAME_LENGTH };
 }

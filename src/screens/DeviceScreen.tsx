@@ -4,7 +4,9 @@ import { HistoryLinks } from "@/components/common/HistoryLinks";
 import type { RouteParams } from "@/components/common/routes";
 import { ConnectionBanner } from "@/components/connection/ConnectionBanner";
 import { CommandConfirmation } from "@/components/controls/CommandConfirmation";
+import { ControlArea } from "@/components/controls/ControlArea";
 import { DangerArea } from "@/components/controls/DangerArea";
+import { ToastAreaGuard } from "@/components/controls/ToastAreaGuard";
 import { DeviceHeader } from "@/components/device/DeviceHeader";
 import { FaultBanner, NoticeBanner } from "@/components/device/StatusBanners";
 import { GenericPanel } from "@/components/generic/GenericPanel";
@@ -33,21 +35,24 @@ export function DeviceScreen({
   return (
     <Screen header={<DeviceHeader device={device} />}>
       <ScreenScrollView>
-        <ConnectionBanner deviceId={device.id} />
-        <FaultBanner />
-        <NoticeBanner />
-        {hasStatus ? (
-          <Panel device={device} />
-        ) : (
-          <EmptyState
-            icon="hourglass-empty"
-            title={t("device.noReadingsTitle")}
-            body={t("device.noReadingsBody")}
-          />
-        )}
+        <ControlArea>
+          <ConnectionBanner deviceId={device.id} />
+          <FaultBanner />
+          <NoticeBanner />
+          {hasStatus ? (
+            <Panel device={device} />
+          ) : (
+            <EmptyState
+              icon="hourglass-empty"
+              title={t("device.noReadingsTitle")}
+              body={t("device.noReadingsBody")}
+            />
+          )}
+        </ControlArea>
         <HistoryLinks device={device} />
         <DangerArea />
       </ScreenScrollView>
+      <ToastAreaGuard />
       <CommandConfirmation device={device} />
     </Screen>
   );

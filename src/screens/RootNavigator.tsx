@@ -49,7 +49,12 @@ export function RootNavigator(): ReactElement {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Home" component={HomeScreen} />
       <Stack.Screen name="Device" component={DeviceScreen} />
-      <Stack.Screen name="Trends" component={TrendsScreen} />
+      {/* From iOS 26 a swipe anywhere goes back, which would take the drag from a chart. */}
+      <Stack.Screen
+        name="Trends"
+        component={TrendsScreen}
+        options={{ fullScreenGestureEnabled: false }}
+      />
       <Stack.Screen name="Activity" component={ActivityScreen} />
       <Stack.Screen name="SiteCheck" component={SiteCheckScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />

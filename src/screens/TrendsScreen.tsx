@@ -1,5 +1,5 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
-import { type ReactElement, useLayoutEffect } from "react";
+import type { ReactElement } from "react";
 import {
   HistoryHeader,
   HistoryProblemBanner,
@@ -43,14 +43,10 @@ function LoadedTrends({ device, reading }: RouteParams["Trends"]): ReactElement 
 
 export function TrendsScreen({
   route,
-  navigation,
 }: NativeStackScreenProps<RouteParams, "Trends">): ReactElement {
   const { t } = useLocale();
   const { device, reading } = route.params;
   const isLoaded = useHistory(({ loadState }) => loadState === "ready");
-
-  // From iOS 26 a swipe anywhere goes back, which would take the drag from a chart. The edge still does.
-  useLayoutEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
 
   if (!isLoaded) return <HistoryUnavailable title={t("common.trends")} device={device} />;
   return <LoadedTrends key={device.id} device={device} reading={reading} />;

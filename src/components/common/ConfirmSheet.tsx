@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
 import { AppText } from "@/design-system/AppText";
 import { Button } from "@/design-system/Button";
 import type { IconName } from "@/design-system/Icon";
 import { IconTile } from "@/design-system/IconTile";
 import { Sheet, SheetHeading } from "@/design-system/Sheet";
+import { TouchGuard } from "@/design-system/TouchGuard";
 import { useLocale } from "@/i18n/LocaleProvider";
 
 interface ConfirmSheetProps {
@@ -37,7 +39,13 @@ export function ConfirmSheet({
       <AppText variant="body" color="secondaryText">
         {body}
       </AppText>
-      {children ?? <Button variant="destructive" label={actionLabel} onPress={onConfirm} />}
+      {children ?? (
+        <View>
+          <Button variant="destructive" label={actionLabel} onPress={onConfirm} />
+          {/* The second tap of a double tap can land here. */}
+          <TouchGuard />
+        </View>
+      )}
       <Button variant="outline" label={t("common.cancel")} onPress={onCancel} />
     </Sheet>
   );

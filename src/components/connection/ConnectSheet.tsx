@@ -1,24 +1,33 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 import { useServices } from "@/composition/ServicesContext";
 import { useConnection, useDisplayName } from "@/composition/selectors";
 import { AppText } from "@/design-system/AppText";
 import { Banner } from "@/design-system/Banner";
 import { Button } from "@/design-system/Button";
 import { Sheet, SheetHeading } from "@/design-system/Sheet";
-import { type ConnectionError, isOpeningConnection } from "@/domain/connection";
+import {
+  type ConnectionError,
+  type ConnectionState,
+  isOpeningConnection,
+} from "@/domain/connection";
 import type { DeviceIdentity } from "@/domain/device";
 import { useLocale } from "@/i18n/LocaleProvider";
 import { getDeviceCaption } from "../common/captions";
 import { DeviceBadge } from "../common/DeviceBadge";
 import { ConnectStages } from "./ConnectStages";
 
+const DONE_STAGE_COUNTS: Partial<Record<ConnectionState["state"], number>> = {
+  discovering: 1,
+  ready: 3,
+};
+
 function ConnectProgress(): ReactElement {
   const { t } = useLocale();
-  const isLinkUp = useConnection(({ state }) => state === "discovering");
+  const doneCount = useConnection(({ state }) => DONE_STAGE_COUNTS[state] ?? 0);
   const isPairing = useConnection(({ security }) => security === "pairing");
   return (
     <>
-      <ConnectStages activeStage={isLinkUp ? "reading" : "connecting"} />
+      <ConnectStages doneCount={doneCount} />
       <AppText variant="body" color={isPairing ? "warning" : "secondaryText"}>
         {t(isPairing ? "connection.pairingPending" : "connection.pairingHint")}
       </AppText>
@@ -75,5 +84,8 @@ export function ConnectSheet(): ReactElement | null {
       ? state.device
       : null,
   );
-  return device && <OpenConnectSheet device={device} />;
+  // The sheet stays for one more render, so that it fades out with "Ready" ticked and delays nothing.
+  const closingDevice = useDeferredValue(device);
+  const shownDevice = device ?? closingDevice;
+  return shownDevice && <OpenConnectSheet device={shownDevice} />;
 }

@@ -12,16 +12,12 @@ function getStageState(index: number, activeIndex: number): "done" | "active" | 
   return index < activeIndex ? "done" : "waiting";
 }
 
-export function ConnectStages({
-  activeStage,
-}: {
-  activeStage: (typeof STAGES)[number];
-}): ReactElement {
+export function ConnectStages({ doneCount }: { doneCount: number }): ReactElement {
   const { t } = useLocale();
   return (
     <View role="list" style={styles.stages}>
       {STAGES.map((stage, index) => {
-        const state = getStageState(index, STAGES.indexOf(activeStage));
+        const state = getStageState(index, doneCount);
         const name = t(`connection.stage.${stage}`);
         const stateText = t(`connection.stageState.${state}`);
         return (

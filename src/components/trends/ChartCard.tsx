@@ -52,7 +52,7 @@ export function ChartCard({
     testID: `chart-gesture-${title}`,
     activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
     failOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
-    runOnJS: true,
+    disableReanimated: true,
     onBegin: ({ x }) => setCursorX(x),
     onUpdate: ({ x }) => setCursorX(x),
     onFinalize: () => setCursorX(null),

@@ -38,14 +38,14 @@ interface ChartPoint extends ValueRange {
   x: number;
 }
 
-/** A line reaches both ends of its segment, and passes through the middle of the other columns. */
+/** A line reaches both ends of its segment. A narrow column is one point, which bounds their count. */
 function getSegmentPoints(columns: TrendColumn[], timeScale: Scale): ChartPoint[] {
   return columns.flatMap(({ start, end, min, max, containsGap }, index) => {
-    const times = [];
     const isWide = timeScale(end) - timeScale(start) > MAX_SLOPED_COLUMN_WIDTH;
-    if ((isWide || index === 0) && !containsGap) times.push(start);
-    if ((isWide || index === columns.length - 1) && !containsGap) times.push(end);
-    if (times.length === 0) times.push((start + end) / 2);
+    let times = [(start + end) / 2];
+    if (isWide && !containsGap) times = [start, end];
+    else if (columns.length > 1 && index === 0) times = [start];
+    else if (columns.length > 1 && index === columns.length - 1) times = [end];
     return times.map((time) => ({ x: timeScale(time), min, max }));
   });
 }

@@ -32,8 +32,12 @@ test("marks a dip that borders a gap", () => {
 });
 
 test("draws separate shapes on both sides of a gap", () => {
-  const columns = [createColumn(0, 100, 5, 5), createColumn(500, 600, 7, 7)];
-  expect(getEnvelope(columns)).toBe("M0,5L10,5L10,5L0,5ZM50,7L60,7L60,7L50,7Z");
+  const columns = [createColumn(0, 200, 5, 5), createColumn(500, 700, 7, 7)];
+  expect(getEnvelope(columns)).toBe("M0,5L20,5L20,5L0,5ZM50,7L70,7L70,7L50,7Z");
+});
+
+test("draws a narrow column between two gaps as one point", () => {
+  expect(getEnvelope([createColumn(0, 100, 1, 9)])).toBe("M5,9L5,1Z");
 });
 
 test.each([

@@ -42,6 +42,8 @@ test("records the fault and only the reported readings of each unit", async () =
   expect(getUnit(SAPS)?.result).toEqual({
     checkedAt: startedAt + 3000,
     faultCode: 7,
+    source: null,
+    isPowerOn: true,
     readings: { vin: 231.6 },
   });
 });
