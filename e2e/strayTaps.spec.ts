@@ -15,8 +15,8 @@ async function openShopUnit(page) {
   await page.clock.install();
   await app.openScenario("default");
   await app.connectUnit(shop);
-  await app.getControl("Inverter", "switch").click({ trial: true });
   await app.pauseClock();
+  await playTime(app, 1000);
   return app;
 }
 

@@ -94,5 +94,12 @@ export const SCAN_TOURS: Record<string, Tour> = {
     await capture("site-check");
     await app.press(text.siteCheck.newCheck);
     await capture("site-check-confirm");
+    await app.simulate("setStorageFailure", "write");
+    await app.page
+      .getByRole("dialog")
+      .getByRole("button", { name: text.siteCheck.newCheck })
+      .click();
+    await app.waitForText(text.siteCheck.notSavedTitle);
+    await capture("site-check-save-failed");
   },
 };

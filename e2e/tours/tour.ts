@@ -43,6 +43,8 @@ export function defineTourTests(
             await app.openScenario("default");
             await app.connectUnit(UNIT_IDS.shop);
             if (nickname) await app.renameUnit(nickname);
+            // Playwright scrolls the screen when it retries a tap that the touch guard covers.
+            await app.advanceTime(1000);
           }
 
           await runTour({ app, text, capture, openShopUnit });

@@ -27,9 +27,9 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: 8,
-    paddingVertical: SPACE.gutter,
+    paddingVertical: 4,
   },
   text: { maxWidth: 310, textAlign: "center" },
-  action: { marginTop: SPACE.gap, paddingHorizontal: 24 },
-  title: { marginTop: SPACE.gutter },
+  action: { marginTop: 6, paddingHorizontal: 24 },
+  title: { marginTop: SPACE.compactCard },
 });

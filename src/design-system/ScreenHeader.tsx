@@ -5,6 +5,10 @@ import { LIMITED_FONT_SCALE, SIZE, SPACE } from "./tokens";
 
 const LONG_TITLE_LENGTH = 13;
 
+export function isLongTitle(title: string): boolean {
+  return title.length > LONG_TITLE_LENGTH;
+}
+
 interface ScreenHeaderProps {
   title: string;
   /** A short identifier after the title. */
@@ -30,7 +34,7 @@ export function ScreenHeader({
         <View style={styles.titleRow}>
           <AppText
             role="heading"
-            variant={title.length > LONG_TITLE_LENGTH ? "sheetTitle" : "screenTitle"}
+            variant={isLongTitle(title) ? "sheetTitle" : "screenTitle"}
             numberOfLines={3}
             style={styles.shrinkable}
             maxFontSizeMultiplier={LIMITED_FONT_SCALE}

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 import { ListCard } from "@/design-system/Card";
 import { Columns } from "@/design-system/Columns";
 import { Icon } from "@/design-system/Icon";
@@ -26,10 +27,17 @@ export function HistoryLinks({ device }: { device: DeviceIdentity }): ReactEleme
             title={t(titleKey)}
             onPress={() => navigation.navigate(route, { device })}
           >
-            {!isCompact && <Icon name="chevron-right" color="secondaryText" />}
+            {!isCompact && (
+              <View style={styles.chevron}>
+                <Icon name="chevron-right" color="secondaryText" />
+              </View>
+            )}
           </ListRow>
         </ListCard>
       ))}
     </Columns>
   );
 }
+
+// The glyph is much narrower than its box, and a half-width card needs that room for its title.
+const styles = StyleSheet.create({ chevron: { marginLeft: -12, marginRight: -6 } });

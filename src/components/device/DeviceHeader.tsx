@@ -4,7 +4,7 @@ import { useServices } from "@/composition/ServicesContext";
 import { useDevices, useDisplayName } from "@/composition/selectors";
 import { Button } from "@/design-system/Button";
 import { IconButton } from "@/design-system/IconButton";
-import { ScreenHeader } from "@/design-system/ScreenHeader";
+import { isLongTitle, ScreenHeader } from "@/design-system/ScreenHeader";
 import { useIsCompactLayout } from "@/design-system/theme";
 import { SIZE } from "@/design-system/tokens";
 import { type DeviceIdentity, getIdSuffix } from "@/domain/device";
@@ -29,7 +29,7 @@ export function DeviceHeader({ device }: { device: DeviceIdentity }): ReactEleme
         titleSuffix={hasNickname ? undefined : getIdSuffix(device.id)}
         caption={<ConnectionCaption />}
       >
-        {isCompact ? (
+        {isCompact || isLongTitle(name) ? (
           <IconButton icon="link-off" {...disconnectAction} />
         ) : (
           <Button isSmall variant="surface" style={styles.pill} {...disconnectAction} />
