@@ -57,7 +57,7 @@ export interface Services {
   systemSettings: SystemSettings;
   appVersion: string;
   launchStore: StoreApi<{ isLaunched: boolean }>;
-  /** Loads what the first screen needs, in one storage read. Never rejects. */
+  /** Loads what the first screen needs: one batched read, and the launch unit's pairing record. Never rejects. */
   launch(): Promise<void>;
   /** Releases every link, timer and adapter listener. */
   dispose(): void;

@@ -83,3 +83,11 @@ export function useStorageProblem(): StorageProblem | null {
   const settingsProblem = useSettings(({ storageProblem }) => storageProblem);
   return devicesProblem ?? settingsProblem;
 }
+
+export function useIsBluetoothReady(): boolean {
+  return useAccess(({ status }) => status === "ready");
+}
+
+export function useIsSiteReadRunning(): boolean {
+  return useSiteRead(({ progress }) => progress !== null);
+}

@@ -3,13 +3,13 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "./AppText";
 import type { Guidance } from "./Banner";
 import { Button } from "./Button";
-import { Orbit } from "./Orbit";
+import { RingIllustration } from "./RingIllustration";
 import { SPACE } from "./tokens";
 
 export function EmptyState({ icon, title, body, action }: Guidance): ReactElement {
   return (
     <View style={styles.container}>
-      <Orbit icon={icon} />
+      <RingIllustration icon={icon} />
       <AppText role="heading" variant="sheetTitle" style={[styles.text, styles.title]}>
         {title}
       </AppText>

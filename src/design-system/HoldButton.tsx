@@ -13,7 +13,7 @@ import { DURATION_MS, RADIUS, SPACE } from "./tokens";
 import { useAnnouncement } from "./useAnnouncement";
 
 /** How far a finger may drift, in points, before the hold is cancelled. */
-const MAX_DRIFT = 40;
+const MAX_PRESS_DISTANCE = 40;
 const COMPLETE_ACTION = "completeHold";
 
 interface HoldButtonProps {
@@ -44,7 +44,7 @@ export function HoldButton({
   const gesture = useLongPressGesture({
     testID: "hold-gesture",
     minDuration: durationMs,
-    maxDistance: MAX_DRIFT,
+    maxDistance: MAX_PRESS_DISTANCE,
     runOnJS: true,
     onBegin: () => setIsHolding(true),
     onActivate: () => onComplete(),

@@ -33,7 +33,7 @@ interface SheetHostProps {
   overlay: ReactNode;
 }
 
-/** Draws every `Sheet` above `children`. A sheet's content sees only the providers above this host. */
+/** Draws every sheet above `children`. A sheet's content sees only the providers above this host. */
 export function SheetHost({ children, overlay }: SheetHostProps): ReactElement {
   const [sheetCount, setSheetCount] = useState(0);
   return (

@@ -17,7 +17,7 @@ interface SheetTextFieldProps {
   onSubmit(): void;
 }
 
-/** A focused single-line field that lifts its `Sheet` above the keyboard. */
+/** A focused single-line field that lifts its `FormSheet` above the keyboard. */
 export function SheetTextField({
   label,
   value,

@@ -1,5 +1,5 @@
 import { createContext, use } from "react";
-import { type ImageStyle, type TextStyle, useWindowDimensions, type ViewStyle } from "react-native";
+import type { ImageStyle, TextStyle, ViewStyle } from "react-native";
 import { PALETTES, type Palette, type ThemeName } from "./palette";
 
 export const ThemeContext = createContext<ThemeName>("light");
@@ -21,12 +21,4 @@ export function createThemedStyles<
   return function useStyles() {
     return stylesByTheme[use(ThemeContext)];
   };
-}
-
-const COMPACT_WIDTH = 370;
-
-/** Returns whether a narrow phone or large text leaves too little room for side-by-side layouts. */
-export function useIsCompactLayout(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < COMPACT_WIDTH;
 }

@@ -46,8 +46,8 @@ export interface Formatter {
   formatAge(ageSeconds: number): string;
   formatTime(epochMs: number): string;
   formatDate(epochMs: number): string;
-  /** Returns the time, preceded by the date unless that is today. */
-  formatTimestamp(epochMs: number): string;
+  /** Returns the time, preceded by the date unless that is the day of `referenceMs`: by default, today. */
+  formatTimestamp(epochMs: number, referenceMs?: number): string;
 }
 
 interface FormatterOptions {
@@ -125,9 +125,9 @@ export function createFormatter({
       const { count, unit } = splitAge(ageSeconds);
       return t(`common.age.${unit}`, { count });
     },
-    formatTimestamp(epochMs) {
-      const isToday = new Date(epochMs).toDateString() === new Date().toDateString();
-      return isToday ? formatTime(epochMs) : `${formatDate(epochMs)} ${formatTime(epochMs)}`;
+    formatTimestamp(epochMs, referenceMs = Date.now()) {
+      const isSameDay = new Date(epochMs).toDateString() === new Date(referenceMs).toDateString();
+      return isSameDay ? formatTime(epochMs) : `${formatDate(epochMs)} ${formatTime(epochMs)}`;
     },
   };
 }

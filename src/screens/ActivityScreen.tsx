@@ -1,8 +1,9 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import { type ReactElement, useState } from "react";
 import { ActivityList } from "@/components/activity/ActivityList";
-import { HistoryHeader, HistoryUnavailable } from "@/components/activity/HistoryFrame";
 import type { RouteParams } from "@/components/common/routes";
+import { HistoryHeader } from "@/components/history/HistoryHeader";
+import { HistoryUnavailable } from "@/components/history/HistoryUnavailable";
 import { useHistory } from "@/composition/historySelectors";
 import { OptionGroup } from "@/design-system/OptionGroup";
 import { Screen } from "@/design-system/Screen";

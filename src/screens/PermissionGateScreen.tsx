@@ -8,8 +8,8 @@ import { Button } from "@/design-system/Button";
 import { ListCard } from "@/design-system/Card";
 import { ListRow } from "@/design-system/ListRow";
 import { Screen, ScreenScrollView } from "@/design-system/Screen";
-import { useIsCompactLayout } from "@/design-system/theme";
 import { LIMITED_FONT_SCALE, SPACE } from "@/design-system/tokens";
+import { useIsCompactLayout } from "@/design-system/useIsCompactLayout";
 import { useLocale } from "@/i18n/LocaleProvider";
 
 export function PermissionGateScreen({ guidance }: { guidance: AccessGuidance }): ReactElement {

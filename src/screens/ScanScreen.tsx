@@ -7,7 +7,7 @@ import type { TypeFilter } from "@/components/scan/scanItems";
 import { TypeFilterChips } from "@/components/scan/TypeFilterChips";
 import { useDiscovery, useIsSearching } from "@/composition/selectors";
 import { Screen } from "@/design-system/Screen";
-import { useIsCompactLayout } from "@/design-system/theme";
+import { useIsCompactLayout } from "@/design-system/useIsCompactLayout";
 
 export function ScanScreen(): ReactElement {
   const [filter, setFilter] = useState<TypeFilter>("all");

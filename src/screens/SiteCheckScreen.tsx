@@ -6,7 +6,7 @@ import { ScanRetryButton } from "@/components/scan/ScanRetryButton";
 import { NewCheckButton } from "@/components/siteCheck/NewCheckButton";
 import { SiteUnitList } from "@/components/siteCheck/SiteUnitList";
 import { useServices } from "@/composition/ServicesContext";
-import { useIsSearching, useSiteCheck, useSiteRead } from "@/composition/selectors";
+import { useIsSearching, useIsSiteReadRunning, useSiteCheck } from "@/composition/selectors";
 import { Screen, ScreenScrollView } from "@/design-system/Screen";
 import { useLocale } from "@/i18n/LocaleProvider";
 
@@ -14,7 +14,7 @@ export function SiteCheckScreen(): ReactElement {
   const { t, format } = useLocale();
   const { siteCheck, siteRead } = useServices();
   const check = useSiteCheck((state) => state.check);
-  const isRunning = useSiteRead(({ progress }) => progress !== null);
+  const isRunning = useIsSiteReadRunning();
   const isSearching = useIsSearching();
   useDeviceScan();
   useEffect(() => siteCheck.collectFoundUnits(), [siteCheck]);

@@ -1,13 +1,12 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
-import {
-  HistoryHeader,
-  HistoryProblemBanner,
-  HistoryUnavailable,
-} from "@/components/activity/HistoryFrame";
 import type { RouteParams } from "@/components/common/routes";
+import { HistoryHeader } from "@/components/history/HistoryHeader";
+import { HistoryProblemBanner } from "@/components/history/HistoryProblemBanner";
+import { HistoryUnavailable } from "@/components/history/HistoryUnavailable";
 import { TrendCharts } from "@/components/trends/TrendCharts";
-import { useHistory, useTrend } from "@/composition/historySelectors";
+import { useHistory } from "@/composition/historySelectors";
+import { useTrend } from "@/composition/useTrend";
 import { OptionGroup } from "@/design-system/OptionGroup";
 import { Screen, ScreenScrollView } from "@/design-system/Screen";
 import { TREND_RANGES } from "@/domain/history/trend";

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View, type ViewStyle } from "react-native";
 import type { IconName } from "@/design-system/Icon";
-import { Orbit } from "@/design-system/Orbit";
+import { RingIllustration } from "@/design-system/RingIllustration";
 import { DEVICE_TYPES, type DeviceType } from "@/domain/device";
 import { DEVICE_BADGE_SIZE, DeviceBadge } from "../common/DeviceBadge";
 
@@ -21,13 +21,13 @@ export function GateIllustration({
 }): ReactElement {
   return (
     <View style={styles.container}>
-      <Orbit icon={icon} isEmphasized>
+      <RingIllustration icon={icon} isEmphasized>
         {DEVICE_TYPES.map((type) => (
           <View key={type} style={[styles.badge, BADGE_POSITIONS[type]]}>
             <DeviceBadge type={type} isMuted={isMuted} />
           </View>
         ))}
-      </Orbit>
+      </RingIllustration>
     </View>
   );
 }

@@ -9,11 +9,11 @@ import { SPACE } from "@/design-system/tokens";
 import { type ActivityFilter, getDayStart, groupEventsByDay } from "@/domain/history/activity";
 import type { EventOfKind } from "@/domain/history/events";
 import { type Locale, useLocale } from "@/i18n/LocaleProvider";
+import { GapStrip } from "../history/GapStrip";
+import { HistoryProblemBanner } from "../history/HistoryProblemBanner";
 import { type ActivityItem, createActivityItems } from "./activityItems";
 import { describeGap } from "./describeEvent";
 import { EventRow } from "./EventRow";
-import { GapStrip } from "./GapStrip";
-import { HistoryProblemBanner } from "./HistoryFrame";
 
 /** Fills a tall phone's first screen. */
 const INITIAL_ITEM_COUNT = 13;

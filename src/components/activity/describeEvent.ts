@@ -1,7 +1,6 @@
 import type { IconName } from "@/design-system/Icon";
 import type { ColorName } from "@/design-system/palette";
 import type { Command } from "@/domain/command";
-import { getDayStart } from "@/domain/history/activity";
 import type { EventOfKind, HistoryEvent, LoggedOutcome } from "@/domain/history/events";
 import type { history } from "@/i18n/en/history";
 import type { Locale } from "@/i18n/LocaleProvider";
@@ -46,14 +45,6 @@ const ALERT_ICONS = {
   batteryPct: "battery-alert",
 } as const;
 
-/** Includes the date when `time` is not on the day under which the event is listed. */
-function formatEarlierTime({ format }: Locale, time: number, eventTime: number): string {
-  const isSameDay = getDayStart(time) === getDayStart(eventTime);
-  return isSameDay
-    ? format.formatTime(time)
-    : `${format.formatDate(time)} ${format.formatTime(time)}`;
-}
-
 function describeFoundTime(
   locale: Locale,
   { at, foundSince, wasPresent }: { at: number; foundSince?: number; wasPresent?: boolean },
@@ -61,7 +52,7 @@ function describeFoundTime(
   if (wasPresent) return locale.t("history.activity.wasPresent");
   if (foundSince === undefined) return null;
   return locale.t("history.activity.foundSince", {
-    time: formatEarlierTime(locale, foundSince, at),
+    time: locale.format.formatTimestamp(foundSince, at),
   });
 }
 
@@ -84,7 +75,7 @@ function describeSourceChange(locale: Locale, event: EventOfKind<"source">): Eve
   }
   const previousSource = t("history.activity.previousSource", {
     wasOnSource: t(`common.wasOnSource.${event.previous}`),
-    time: formatEarlierTime(locale, event.foundSince, event.at),
+    time: locale.format.formatTimestamp(event.foundSince, event.at),
   });
   return {
     ...appearance,
@@ -189,7 +180,7 @@ export function describeGap(
   const end = format.formatTime(at);
   // The clock was set back during the gap, so its start would read as later than its end.
   if (since > at) return t("history.activity.notConnectedUntil", { time: end });
-  const start = formatEarlierTime(locale, since, at);
+  const start = locale.format.formatTimestamp(since, at);
   if (start === end && !wasLinkOpen) {
     return t("history.activity.notConnectedFor", { duration: formatDuration(t, at - since) });
   }

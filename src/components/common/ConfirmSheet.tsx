@@ -4,7 +4,8 @@ import { AppText } from "@/design-system/AppText";
 import { Button } from "@/design-system/Button";
 import type { IconName } from "@/design-system/Icon";
 import { IconTile } from "@/design-system/IconTile";
-import { Sheet, SheetHeading } from "@/design-system/Sheet";
+import { Sheet } from "@/design-system/Sheet";
+import { SheetHeading } from "@/design-system/SheetHeading";
 import { TouchGuard } from "@/design-system/TouchGuard";
 import { useLocale } from "@/i18n/LocaleProvider";
 

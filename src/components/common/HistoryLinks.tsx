@@ -5,7 +5,7 @@ import { ListCard } from "@/design-system/Card";
 import { Columns } from "@/design-system/Columns";
 import { Icon } from "@/design-system/Icon";
 import { ListRow } from "@/design-system/ListRow";
-import { useIsCompactLayout } from "@/design-system/theme";
+import { useIsCompactLayout } from "@/design-system/useIsCompactLayout";
 import type { DeviceIdentity } from "@/domain/device";
 import { useLocale } from "@/i18n/LocaleProvider";
 

@@ -4,10 +4,12 @@ import { useConnection, useDisplayName } from "@/composition/selectors";
 import { AppText } from "@/design-system/AppText";
 import { Banner } from "@/design-system/Banner";
 import { Button } from "@/design-system/Button";
-import { Sheet, SheetHeading } from "@/design-system/Sheet";
+import { Sheet } from "@/design-system/Sheet";
+import { SheetHeading } from "@/design-system/SheetHeading";
 import {
   type ConnectionError,
   type ConnectionState,
+  isLinkSecure,
   isOpeningConnection,
 } from "@/domain/connection";
 import type { DeviceIdentity } from "@/domain/device";
@@ -16,18 +18,18 @@ import { getDeviceCaption } from "../common/captions";
 import { DeviceBadge } from "../common/DeviceBadge";
 import { ConnectStages } from "./ConnectStages";
 
-const DONE_STAGE_COUNTS: Partial<Record<ConnectionState["state"], number>> = {
-  discovering: 1,
-  ready: 3,
-};
+function getCompletedStageCount(connection: ConnectionState): number {
+  if (isLinkSecure(connection)) return 3;
+  return connection.state === "discovering" || connection.state === "ready" ? 1 : 0;
+}
 
 function ConnectProgress(): ReactElement {
   const { t } = useLocale();
-  const doneCount = useConnection(({ state }) => DONE_STAGE_COUNTS[state] ?? 0);
+  const completedStageCount = useConnection(getCompletedStageCount);
   const isPairing = useConnection(({ security }) => security === "pairing");
   return (
     <>
-      <ConnectStages doneCount={doneCount} />
+      <ConnectStages completedStageCount={completedStageCount} />
       <AppText variant="body" color={isPairing ? "warning" : "secondaryText"}>
         {t(isPairing ? "connection.pairingPending" : "connection.pairingHint")}
       </AppText>

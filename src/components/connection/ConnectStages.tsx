@@ -12,12 +12,16 @@ function getStageState(index: number, activeIndex: number): "done" | "active" | 
   return index < activeIndex ? "done" : "waiting";
 }
 
-export function ConnectStages({ doneCount }: { doneCount: number }): ReactElement {
+export function ConnectStages({
+  completedStageCount,
+}: {
+  completedStageCount: number;
+}): ReactElement {
   const { t } = useLocale();
   return (
     <View role="list" style={styles.stages}>
       {STAGES.map((stage, index) => {
-        const state = getStageState(index, doneCount);
+        const state = getStageState(index, completedStageCount);
         const name = t(`connection.stage.${stage}`);
         const stateText = t(`connection.stageState.${state}`);
         return (

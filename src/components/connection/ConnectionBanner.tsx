@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 import { useServices } from "@/composition/ServicesContext";
-import { useAccess, useConnection } from "@/composition/selectors";
+import { useConnection, useIsBluetoothReady } from "@/composition/selectors";
 import { Banner } from "@/design-system/Banner";
 import { useLocale } from "@/i18n/LocaleProvider";
 import { AccessBanner } from "../access/AccessBanner";
@@ -30,7 +30,7 @@ function PairingBanner({ deviceId }: { deviceId: string }): ReactElement {
 export function ConnectionBanner({ deviceId }: { deviceId: string }): ReactElement | null {
   const { t } = useLocale();
   const { connection } = useServices();
-  const isBluetoothReady = useAccess(({ status }) => status === "ready");
+  const isBluetoothReady = useIsBluetoothReady();
   const { state, security, error, expectedDisconnect } = useConnection(
     useShallow(({ state, security, error, expectedDisconnect }) => ({
       state,

@@ -3,7 +3,7 @@ import { useServices } from "@/composition/ServicesContext";
 import { useAreControlsEnabled, useCommands, useStatus } from "@/composition/selectors";
 import { Spinner } from "@/design-system/Spinner";
 import { SwitchRow } from "@/design-system/SwitchRow";
-import { useIsCompactLayout } from "@/design-system/theme";
+import { useIsCompactLayout } from "@/design-system/useIsCompactLayout";
 import { getSwitchState, type SwitchName } from "@/domain/status";
 import { useLocale } from "@/i18n/LocaleProvider";
 import { OP_ICONS } from "../common/appearance";

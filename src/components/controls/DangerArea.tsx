@@ -5,7 +5,7 @@ import { useAreControlsEnabled, useStatus } from "@/composition/selectors";
 import { Button } from "@/design-system/Button";
 import { Columns } from "@/design-system/Columns";
 import { SectionLabel } from "@/design-system/SectionLabel";
-import { useIsCompactLayout } from "@/design-system/theme";
+import { useIsCompactLayout } from "@/design-system/useIsCompactLayout";
 import type { SystemOp } from "@/domain/command";
 import { isOpSupported } from "@/domain/commandRules";
 import { useLocale } from "@/i18n/LocaleProvider";

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { useStore } from "zustand";
 import { useServices } from "@/composition/ServicesContext";
 import { useBottomPadding } from "@/design-system/Screen";
@@ -11,10 +11,11 @@ const TOAST_AREA_HEIGHT = 80;
 /** Keeps a tap that was meant to dismiss a toast from reaching the switch that it covered. */
 export function ToastAreaGuard(): ReactElement | null {
   const bottom = useBottomPadding();
+  const height = TOAST_AREA_HEIGHT * useWindowDimensions().fontScale;
   const hasToast = useStore(useServices().toasts.store, ({ message }) => message !== null);
-  return hasToast ? null : <TouchGuard style={[styles.area, { bottom }]} />;
+  return hasToast ? null : <TouchGuard style={[styles.area, { bottom, height }]} />;
 }
 
 const styles = StyleSheet.create({
-  area: { position: "absolute", left: 0, right: 0, height: TOAST_AREA_HEIGHT },
+  area: { position: "absolute", left: 0, right: 0 },
 });

@@ -3,7 +3,8 @@ import { useServices } from "@/composition/ServicesContext";
 import { useDevices } from "@/composition/selectors";
 import { Button } from "@/design-system/Button";
 import { Columns } from "@/design-system/Columns";
-import { Sheet, SheetHeading } from "@/design-system/Sheet";
+import { FormSheet } from "@/design-system/FormSheet";
+import { SheetHeading } from "@/design-system/SheetHeading";
 import { SheetTextField } from "@/design-system/SheetTextField";
 import { type DeviceIdentity, getDisplayName, getIdSuffix } from "@/domain/device";
 import { MAX_NICKNAME_LENGTH, parseNickname } from "@/domain/nickname";
@@ -22,18 +23,18 @@ function RenameForm({ device, onClose }: RenameProps): ReactElement {
   const savedNickname = useDevices(({ remembered }) => remembered.get(device.id)?.nickname ?? "");
   const hasStorageProblem = useDevices(({ storageProblem }) => storageProblem !== null);
   const [text, setText] = useState(savedNickname);
-  const [isSaveFailed, setIsSaveFailed] = useState(false);
+  const [hasSaveFailed, setHasSaveFailed] = useState(false);
   const { nickname, codePointCount, isValid } = parseNickname(text);
 
   async function saveNickname(): Promise<void> {
     if (!isValid) return;
     if (await devices.renameDevice(device, nickname)) onClose();
-    else setIsSaveFailed(true);
+    else setHasSaveFailed(true);
   }
 
   function getErrorText(): string | undefined {
     if (!isValid) return t("device.rename.tooLong", { max: MAX_NICKNAME_LENGTH });
-    if (!isSaveFailed) return undefined;
+    if (!hasSaveFailed) return undefined;
     return t(hasStorageProblem ? "common.toast.saveBlockedDetail" : "device.rename.saveFailed");
   }
 
@@ -60,12 +61,12 @@ export function RenameSheet({ device, onClose }: RenameProps): ReactElement {
   const { t } = useLocale();
   const title = t("device.menu.rename");
   return (
-    <Sheet label={title} onClose={onClose} closesOnOutsidePress={false}>
+    <FormSheet label={title} onClose={onClose}>
       <SheetHeading
         title={title}
         caption={joinCaption(getDisplayName(device, null), getIdSuffix(device.id))}
       />
       <RenameForm device={device} onClose={onClose} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useStatus } from "@/composition/selectors";
 import { AppText } from "@/design-system/AppText";
 import { Icon } from "@/design-system/Icon";
-import { useIsCompactLayout } from "@/design-system/theme";
+import { useIsCompactLayout } from "@/design-system/useIsCompactLayout";
 import type { DeviceType } from "@/domain/device";
 import { useLocale } from "@/i18n/LocaleProvider";
 import { DEVICE_APPEARANCE } from "../common/appearance";

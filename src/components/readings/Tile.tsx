@@ -2,8 +2,9 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/design-system/AppText";
 import { Stripes } from "@/design-system/Stripes";
-import { useColors, useIsCompactLayout } from "@/design-system/theme";
+import { useColors } from "@/design-system/theme";
 import { RADIUS } from "@/design-system/tokens";
+import { useIsCompactLayout } from "@/design-system/useIsCompactLayout";
 import { TILE_TONES, type TileTone } from "./useReadingAppearance";
 
 interface TileProps {

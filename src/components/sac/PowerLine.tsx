@@ -15,12 +15,13 @@ const GAP_HEIGHT = 26;
 const LINE_HEIGHT = GAP_HEIGHT + SELECTOR_PADDING;
 const CORNER_RADIUS = 7;
 
-/** Returns the path from the top centre down to the segment at `position`, which may be fractional. */
-function buildLinePath(width: number, position: number, endY: number): string {
+/** Returns the path from the top centre down to the segment at `segmentIndex`, which may be fractional. */
+function buildLinePath(width: number, segmentIndex: number, endY: number): string {
   "worklet";
   const startX = width / 2;
   const endX =
-    SELECTOR_PADDING + ((width - 2 * SELECTOR_PADDING) * (position + 0.5)) / POWER_SOURCES.length;
+    SELECTOR_PADDING +
+    ((width - 2 * SELECTOR_PADDING) * (segmentIndex + 0.5)) / POWER_SOURCES.length;
   const busY = GAP_HEIGHT / 2;
   const radius = Math.min(CORNER_RADIUS, Math.abs(endX - startX) / 2);
   const step = endX < startX ? -radius : radius;
@@ -30,15 +31,15 @@ function buildLinePath(width: number, position: number, endY: number): string {
   );
 }
 
-function LitLine({ width, source }: { width: number; source: PowerSource }): ReactElement {
+function ActiveSourceLine({ width, source }: { width: number; source: PowerSource }): ReactElement {
   const colors = useColors();
   const sourceIndex = POWER_SOURCES.indexOf(source);
-  const position = useSharedValue(sourceIndex);
+  const segmentIndex = useSharedValue(sourceIndex);
   useEffect(() => {
-    position.set(withTiming(sourceIndex, { duration: DURATION_MS.transition }));
-  }, [position, sourceIndex]);
+    segmentIndex.set(withTiming(sourceIndex, { duration: DURATION_MS.transition }));
+  }, [segmentIndex, sourceIndex]);
   const pathProps = useAnimatedProps(() => ({
-    d: buildLinePath(width, position.get(), LINE_HEIGHT),
+    d: buildLinePath(width, segmentIndex.get(), LINE_HEIGHT),
   }));
   return (
     <AnimatedPath
@@ -82,7 +83,7 @@ export function PowerLine({
             strokeWidth={1.5}
             strokeDasharray="2 4"
           />
-          {!isStale && <LitLine width={width} source={source} />}
+          {!isStale && <ActiveSourceLine width={width} source={source} />}
         </Svg>
       )}
     </View>

@@ -43,8 +43,8 @@ export function DeviceList({ filter }: { filter: TypeFilter }): ReactElement {
     }
   }
 
-  const holdRows = (): void => discovery.setListTouched(true);
-  const releaseRows = (): void => discovery.setListTouched(false);
+  const freezeRowOrder = (): void => discovery.setListTouched(true);
+  const unfreezeRowOrder = (): void => discovery.setListTouched(false);
 
   return (
     <ScreenList
@@ -59,11 +59,11 @@ export function DeviceList({ filter }: { filter: TypeFilter }): ReactElement {
       ListHeaderComponentStyle={[styles.header, isEmpty && styles.emptyHeader]}
       refreshControl={refreshControl}
       // A scroll cancels the touch, so its drag events take over.
-      onTouchStart={holdRows}
-      onTouchEnd={releaseRows}
-      onTouchCancel={releaseRows}
-      onScrollBeginDrag={holdRows}
-      onScrollEndDrag={releaseRows}
+      onTouchStart={freezeRowOrder}
+      onTouchEnd={unfreezeRowOrder}
+      onTouchCancel={unfreezeRowOrder}
+      onScrollBeginDrag={freezeRowOrder}
+      onScrollEndDrag={unfreezeRowOrder}
     />
   );
 }

@@ -5,8 +5,9 @@ import { useServices } from "@/composition/ServicesContext";
 import { useDiscovery, useDisplayName, useIsRemembered } from "@/composition/selectors";
 import { AppText } from "@/design-system/AppText";
 import { Touchable } from "@/design-system/Touchable";
-import { createThemedStyles, useIsCompactLayout } from "@/design-system/theme";
+import { createThemedStyles } from "@/design-system/theme";
 import { RADIUS } from "@/design-system/tokens";
+import { useIsCompactLayout } from "@/design-system/useIsCompactLayout";
 import { type DeviceIdentity, getDeviceIdentity } from "@/domain/device";
 import { GREY_OUT_AFTER_MS } from "@/domain/discovery";
 import { getSignalBarCount } from "@/domain/signal";
@@ -42,7 +43,7 @@ function DiscoveredRowContent({ device }: { device: DeviceIdentity }): ReactElem
     ageText,
     isGreyedOut && t("scan.outOfDate"),
     t("scan.signalBars", { barCount }),
-    isRemembered && t("scan.starred"),
+    isRemembered && t("scan.remembered"),
   ];
 
   const signal = (

@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { useServices } from "@/composition/ServicesContext";
-import { useAccess } from "@/composition/selectors";
+import { useIsBluetoothReady } from "@/composition/selectors";
 import { Button } from "@/design-system/Button";
 import { useLocale } from "@/i18n/LocaleProvider";
 
 export function ScanRetryButton(): ReactElement {
   const { t } = useLocale();
   const { scan } = useServices();
-  const isBluetoothReady = useAccess(({ status }) => status === "ready");
+  const isBluetoothReady = useIsBluetoothReady();
   return (
     <Button
       isDisabled={!isBluetoothReady}

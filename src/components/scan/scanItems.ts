@@ -8,7 +8,7 @@ export type ScanItem =
   | { key: string; kind: "discovered"; deviceId: string }
   | { key: string; kind: "notInRange"; device: RememberedDevice };
 
-function withSectionLabel(section: ScanSection, items: ScanItem[]): ScanItem[] {
+function prependSectionLabel(section: ScanSection, items: ScanItem[]): ScanItem[] {
   return items.length === 0
     ? []
     : [{ key: `section:${section}`, kind: "section", section }, ...items];
@@ -25,15 +25,15 @@ export function buildScanItems(
   notInRangeDevices: readonly RememberedDevice[],
 ): ScanItem[] {
   return [
-    ...withSectionLabel(
+    ...prependSectionLabel(
       "remembered",
       discoveredIds.filter((id) => remembered.has(id)).map(createDiscoveredItem),
     ),
-    ...withSectionLabel(
+    ...prependSectionLabel(
       "nearby",
       discoveredIds.filter((id) => !remembered.has(id)).map(createDiscoveredItem),
     ),
-    ...withSectionLabel(
+    ...prependSectionLabel(
       "notInRange",
       notInRangeDevices.map((device) => ({
         key: `notInRange:${device.id}`,

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useServices } from "@/composition/ServicesContext";
-import { useAccess, useIsSearching, useSiteRead } from "@/composition/selectors";
+import { useIsBluetoothReady, useIsSearching, useIsSiteReadRunning } from "@/composition/selectors";
 import { Button } from "@/design-system/Button";
 import { useLocale } from "@/i18n/LocaleProvider";
 
@@ -9,8 +9,8 @@ export function SiteScanButton(): ReactElement {
   const { t } = useLocale();
   const { scan } = useServices();
   const isSearching = useIsSearching();
-  const isBluetoothReady = useAccess(({ status }) => status === "ready");
-  const isRunning = useSiteRead(({ progress }) => progress !== null);
+  const isBluetoothReady = useIsBluetoothReady();
+  const isRunning = useIsSiteReadRunning();
   return (
     <Button
       variant="outline"

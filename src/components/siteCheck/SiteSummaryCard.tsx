@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Text, View } from "react-native";
 import { useServices } from "@/composition/ServicesContext";
-import { useAccess, useSiteRead } from "@/composition/selectors";
+import { useIsBluetoothReady, useSiteRead } from "@/composition/selectors";
 import { AppText } from "@/design-system/AppText";
 import { Button } from "@/design-system/Button";
 import type { ColorName } from "@/design-system/palette";
@@ -29,7 +29,7 @@ export function SiteSummaryCard({ units }: { units: readonly SiteUnit[] }): Reac
   const { t } = useLocale();
   const { siteRead } = useServices();
   const progress = useSiteRead((state) => state.progress);
-  const isBluetoothReady = useAccess(({ status }) => status === "ready");
+  const isBluetoothReady = useIsBluetoothReady();
   const includedUnits = units.filter(({ isExcluded }) => !isExcluded);
   const checkedCount = includedUnits.filter(isUnitChecked).length;
   const faultCount = includedUnits.filter(({ result }) => result && result.faultCode !== 0).length;

@@ -28,7 +28,7 @@ function buildSiteItems(units: readonly SiteUnit[]): SiteItem[] {
 export function SiteUnitList({ units }: { units: readonly SiteUnit[] }): ReactElement {
   const { t } = useLocale();
   const refreshControl = useScanRefreshControl();
-  const isSaveFailed = useSiteCheck((state) => state.isSaveFailed);
+  const hasSaveFailed = useSiteCheck((state) => state.hasSaveFailed);
   return (
     <ScreenList
       data={buildSiteItems(units)}
@@ -46,7 +46,7 @@ export function SiteUnitList({ units }: { units: readonly SiteUnit[] }): ReactEl
         <>
           <AccessBanner />
           <ScanErrorBanner />
-          {isSaveFailed && (
+          {hasSaveFailed && (
             <Banner
               tone="warning"
               icon="warning"

@@ -1,7 +1,12 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useServices } from "@/composition/ServicesContext";
-import { useDiscovery, useDisplayName, useSiteRead } from "@/composition/selectors";
+import {
+  useDiscovery,
+  useDisplayName,
+  useIsSiteReadRunning,
+  useSiteRead,
+} from "@/composition/selectors";
 import { AppText } from "@/design-system/AppText";
 import { Icon } from "@/design-system/Icon";
 import { IconButton } from "@/design-system/IconButton";
@@ -36,7 +41,7 @@ export function SiteUnitRow({ unit }: { unit: SiteUnit }): ReactElement {
   const { t, format } = locale;
   const { connection } = useServices();
   const { device, isExcluded, result } = unit;
-  const isRunning = useSiteRead(({ progress }) => progress !== null);
+  const isRunning = useIsSiteReadRunning();
   const isBeingRead = useSiteRead(({ progress }) => progress?.device.id === device.id);
   const rssi = useDiscovery(({ devices }) =>
     result ? null : (devices.get(device.id)?.rssi ?? null),

@@ -76,7 +76,12 @@ export function ReadingPlot({ series, gaps, timeScale }: ReadingPlotProps): Reac
         />
         {/* Above the line, whose stroke would close a narrow gap. */}
         <Path d={gapPath} fill={colors.surfaceVariant} />
-        <Path d={paths.edgeSpikes} stroke={colors[color]} strokeWidth={STROKE_WIDTH} />
+        <Path
+          d={paths.edgeMarks}
+          strokeLinecap="round"
+          stroke={colors[color]}
+          strokeWidth={STROKE_WIDTH}
+        />
       </Svg>
       {ticks.map((tick) => (
         <AppText

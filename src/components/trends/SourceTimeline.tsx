@@ -13,6 +13,7 @@ import {
 import { POWER_SOURCES } from "@/domain/status";
 import { useLocale } from "@/i18n/LocaleProvider";
 import { SOURCE_APPEARANCE } from "../common/appearance";
+import { joinCaption } from "../common/captions";
 import { ChartCard } from "./ChartCard";
 import { layOutIntervals, type Scale } from "./chartGeometry";
 import { formatDuration } from "./formatDuration";
@@ -82,7 +83,8 @@ export function SourceTimeline({ trend }: { trend: Trend }): ReactElement {
   function describeTime(time: number, toleranceMs: number): string | null {
     const span = findIntervalAt(sourceSpans, time, toleranceMs);
     return (
-      span && `${t(`common.source.${span.source}`)} · ${formatDuration(t, span.end - span.start)}`
+      span &&
+      joinCaption(t(`common.source.${span.source}`), formatDuration(t, span.end - span.start))
     );
   }
 

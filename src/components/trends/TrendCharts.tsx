@@ -3,7 +3,7 @@ import { EmptyState } from "@/design-system/EmptyState";
 import type { Trend } from "@/domain/history/trend";
 import type { ReadingName } from "@/domain/status";
 import { useLocale } from "@/i18n/LocaleProvider";
-import { GapStrip } from "../activity/GapStrip";
+import { GapStrip } from "../history/GapStrip";
 import { ReadingChart } from "./ReadingChart";
 import { SourceTimeline } from "./SourceTimeline";
 

@@ -55,8 +55,8 @@ interface SeriesPaths {
   envelope: string;
   /** The area below the band. */
   fill: string;
-  /** The dips and peaks that border a gap, whose band would otherwise cover them. */
-  edgeSpikes: string;
+  /** The lone readings, dips and peaks beside a gap, whose band would otherwise cover them. */
+  edgeMarks: string;
 }
 
 export function createSeriesPaths(
@@ -74,15 +74,17 @@ export function createSeriesPaths(
     ).digits(1);
     return segments.map((points) => generateArea(points)).join("");
   };
-  const edgeSpikes = segments
-    .flatMap((points) => points.filter((_, index) => index === 0 || index === points.length - 1))
-    .filter(({ min, max }) => getY(min) - getY(max) > MIN_SPIKE_HEIGHT)
+  const isSpike = ({ min, max }: ChartPoint): boolean => getY(min) - getY(max) > MIN_SPIKE_HEIGHT;
+  const edgeMarks = segments
+    .flatMap((points) =>
+      points.length === 1 ? points : [...points.slice(0, 1), ...points.slice(-1)].filter(isSpike),
+    )
     .map(({ x, min, max }) => `M${x},${getY(min)}V${getY(max)}`)
     .join("");
   return {
     envelope: createPath(({ max }) => getY(max)),
     fill: createPath(() => baselineY),
-    edgeSpikes,
+    edgeMarks,
   };
 }
 

@@ -26,7 +26,11 @@ function getObservation({ previous, status, foundSince }: Transition): {
 }
 
 /** Returns whether an accepted command explains the change of `op`. A command explains only one. */
-function takeAcceptedCommand(link: LinkRecord, op: Command["op"], status: DeviceStatus): boolean {
+function consumeAcceptedCommand(
+  link: LinkRecord,
+  op: Command["op"],
+  status: DeviceStatus,
+): boolean {
   const accepted = link.acceptedCommands.get(op);
   link.acceptedCommands.delete(op);
   return (
@@ -45,14 +49,14 @@ export function detectControlChanges(transition: Transition, link: LinkRecord): 
   for (const name of SWITCH_NAMES) {
     const value = getSwitchState(status, name);
     if (value === null || getSwitchState(previous, name) !== !value) continue;
-    const isFromPhone = takeAcceptedCommand(link, name, status);
+    const isFromPhone = consumeAcceptedCommand(link, name, status);
     events.push({ kind: "switch", at, foundSince, isFromPhone, name, value });
   }
 
   const value = getSource(status);
   const previousSource = getSource(previous);
   if (value !== null && previousSource !== null && value !== previousSource) {
-    const isFromPhone = takeAcceptedCommand(link, "source", status);
+    const isFromPhone = consumeAcceptedCommand(link, "source", status);
     events.push({ kind: "source", at, foundSince, isFromPhone, value, previous: previousSource });
   }
   return events;

@@ -50,18 +50,23 @@ export interface Trend extends Interval {
 function selectSamples(samples: readonly Sample[], window: Interval): Sample[] {
   const selected: Sample[] = [];
   const laterRuns: Interval[] = [];
+  let earliestLaterStart = Infinity;
   let run: Interval | undefined;
 
   for (const sample of [...samples].reverse()) {
     if (sample.end < window.start || sample.start > window.end) continue;
     if (run && sample.end !== run.start) {
       laterRuns.push(run);
+      earliestLaterStart = Math.min(earliestLaterStart, run.start);
       run = undefined;
     }
     const start = Math.max(sample.start, window.start);
     let end = Math.min(sample.end, window.end);
-    if (laterRuns.some((later) => start >= later.start && start <= later.end)) continue;
-    for (const later of laterRuns) if (later.start > start) end = Math.min(end, later.start);
+    // Without a clock change, every sample precedes all later runs.
+    if (end >= earliestLaterStart) {
+      if (laterRuns.some((later) => start >= later.start && start <= later.end)) continue;
+      for (const later of laterRuns) if (later.start > start) end = Math.min(end, later.start);
+    }
 
     run = { start, end: run?.end ?? end };
     selected.push(

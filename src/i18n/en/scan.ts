@@ -7,7 +7,7 @@ export const scan = {
   filter: "Device type",
   all: "All",
   section: { remembered: "Remembered", nearby: "Nearby", notInRange: "Not in range" },
-  starred: "remembered",
+  remembered: "remembered",
   signalBars: "signal {{barCount}} of 4",
   outOfDate: "not seen recently",
   lastReading: "Last reading {{age}}",

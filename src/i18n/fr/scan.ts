@@ -10,7 +10,7 @@ export const scan: Translation<typeof english> = {
   filter: "Type d’appareil",
   all: "Tous",
   section: { remembered: "Mémorisés", nearby: "À proximité", notInRange: "Hors de portée" },
-  starred: "mémorisé",
+  remembered: "mémorisé",
   signalBars: "signal {{barCount}} sur 4",
   outOfDate: "non détecté récemment",
   lastReading: "Dernier relevé {{age}}",

@@ -1,5 +1,6 @@
 import { z } from "zod/v3";
 import { DEVICE_TYPES, type RememberedDevice } from "@/domain/device";
+import { timestampSchema } from "@/domain/timestamp";
 
 /** Stored records stay unparsed, so that a save writes a damaged one back unchanged. */
 export type DeviceRecords = unknown[];
@@ -10,7 +11,7 @@ const deviceSchema = z
     type: z.enum(DEVICE_TYPES),
     advertisedName: z.string(),
     nickname: z.string().nullable(),
-    lastConnected: z.number(),
+    lastConnected: timestampSchema,
     pairingKeyRef: z.string().nullable(),
   })
   .passthrough();

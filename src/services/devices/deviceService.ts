@@ -112,7 +112,7 @@ export function createDeviceService({
     renameDevice: (device, nickname) =>
       saveRecords((records) =>
         updateDeviceRecord(records, device.id, (current) => {
-          // Clearing a nickname neither adds nor removes the star.
+          // Clearing a nickname neither remembers nor forgets the device.
           if (nickname === null && !current) return undefined;
           return { ...(current ?? createRememberedDevice(device)), nickname };
         }),

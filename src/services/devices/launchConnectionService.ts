@@ -6,7 +6,7 @@ import type { DeviceService } from "./deviceService";
 import type { PairingService } from "./pairingService";
 
 export interface LaunchConnectionService {
-  /** Stars `device` and makes it the one unit to connect to at launch. */
+  /** Remembers `device` and makes it the one unit to connect to at launch. */
   enableLaunchConnection(device: DeviceIdentity): Promise<void>;
   disableLaunchConnection(): Promise<void>;
   /** Connects as soon as Bluetooth is usable, provided that the unit has a pairing record. */

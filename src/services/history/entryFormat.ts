@@ -2,8 +2,8 @@ import { z } from "zod/v3";
 import { SEVERITIES } from "@/domain/history/alerts";
 import { historyEventSchema } from "@/domain/history/events";
 import type { Sample } from "@/domain/history/samples";
-import { CAPABILITIES, POWER_SOURCES, READING_NAMES } from "@/domain/status";
-import { timestampSchema } from "@/domain/timestamp";
+import { CAPABILITIES, POWER_SOURCES, type PowerSource, READING_NAMES } from "@/domain/status";
+import { MAX_TIMESTAMP, timestampSchema } from "@/domain/timestamp";
 
 const sacStatusSchema = z.object({
   type: z.literal("SAC"),
@@ -49,24 +49,36 @@ export const eventsSchema = z.array(historyEventSchema);
 
 const EXTREME_COUNT = 2 * READING_NAMES.length;
 
-/** One check for all eight values, because a day has over 11,000 of them to parse. */
-const extremesSchema = z.custom<(number | null)[]>(
-  (values) =>
-    Array.isArray(values) &&
-    values.length === EXTREME_COUNT &&
-    values.every((value) => value === null || Number.isFinite(value)),
+const MAX_SAMPLE_DURATION_MS = 3_600_000;
+
+/** `extremes` holds a minimum and a maximum for each reading. */
+type SampleRow = [
+  start: number,
+  durationMs: number,
+  source: PowerSource | null,
+  extremes: (number | null)[],
+];
+
+/** A plain predicate, because a tuple schema triples the time to parse a day's 3,000 rows. */
+function isSampleRow(row: unknown): boolean {
+  if (!Array.isArray(row) || row.length !== 4) return false;
+  const [start, durationMs, source, extremes] = row;
+  return (
+    Number.isFinite(start) &&
+    Math.abs(start) <= MAX_TIMESTAMP &&
+    Number.isFinite(durationMs) &&
+    durationMs >= 0 &&
+    durationMs <= MAX_SAMPLE_DURATION_MS &&
+    (source === null || POWER_SOURCES.includes(source)) &&
+    Array.isArray(extremes) &&
+    extremes.length === EXTREME_COUNT &&
+    extremes.every((value) => value === null || Number.isFinite(value))
+  );
+}
+
+export const pageSchema = z.custom<SampleRow[]>(
+  (rows) => Array.isArray(rows) && rows.every(isSampleRow),
 );
-
-/** `[start, durationMs, source, extremes]`, with a minimum and a maximum for each reading. */
-const sampleRowSchema = z.tuple([
-  timestampSchema,
-  z.number().min(0).max(3_600_000),
-  z.enum(POWER_SOURCES).nullable(),
-  extremesSchema,
-]);
-type SampleRow = z.infer<typeof sampleRowSchema>;
-
-export const pageSchema = z.array(sampleRowSchema);
 
 export function encodeSample({ start, end, source, ranges }: Sample): SampleRow {
   const extremes = READING_NAMES.flatMap((name) => [

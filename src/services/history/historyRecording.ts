@@ -4,6 +4,7 @@ import type { AppLifecycle, Unsubscribe } from "@/domain/ports/platform";
 import type { CommandService } from "../commands/commandService";
 import type { ConnectionService } from "../connection/connectionService";
 import type { DeviceService } from "../devices/deviceService";
+import { trackForgottenDevice } from "../devices/forgottenDevice";
 import type { ToastService } from "../toastService";
 import type { HistoryService } from "./historyService";
 
@@ -36,11 +37,10 @@ export function attachHistoryRecording({
 }: RecordingDependencies): Unsubscribe {
   /** On the monotonic clock. Null until a link has delivered a frame. */
   let nextSaveAtMs: number | null = null;
-  /** Forgotten while connected: its next frame would otherwise start a history that has no Forget. */
-  let forgottenDeviceId: string | null = null;
+  const isForgotten = trackForgottenDevice(connection, devices);
 
   function recordInput(deviceId: string, input: RecorderInput): void {
-    if (deviceId === forgottenDeviceId) return;
+    if (isForgotten(deviceId)) return;
     try {
       history.recordInput(deviceId, input);
     } catch {
@@ -81,16 +81,9 @@ export function attachHistoryRecording({
   });
   commands.events.on("settled", ({ command, outcome }) => recordCommand(command, outcome));
   commands.events.on("lateAck", (command) => recordCommand(command, { state: "lateAck" }));
-  devices.events.on("forgotten", ({ deviceId }) => {
-    if (connection.store.getState().device?.id === deviceId) forgottenDeviceId = deviceId;
-    void notifyOnFailure(history.deleteHistory(deviceId));
-  });
-  devices.events.on("remembered", ({ deviceId }) => {
-    if (deviceId === forgottenDeviceId) forgottenDeviceId = null;
-  });
-  connection.store.subscribe(({ state }) => {
-    if (state === "connecting") forgottenDeviceId = null;
-  });
+  devices.events.on("forgotten", ({ deviceId }) =>
+    notifyOnFailure(history.deleteHistory(deviceId)),
+  );
   devices.events.on("allForgotten", () => notifyOnFailure(history.deleteAllHistory()));
 
   return lifecycle.observeForeground((isForeground) => {

@@ -1,6 +1,7 @@
 import { z } from "zod/v3";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { PendingCommand } from "@/domain/command";
+import type { ConnectionState } from "@/domain/connection";
 import { GREY_OUT_AFTER_MS } from "@/domain/discovery";
 import type { Unsubscribe } from "@/domain/ports/platform";
 import type { KeyValueStorage } from "@/domain/ports/storage";
@@ -16,6 +17,7 @@ import type { CommandService } from "../commands/commandService";
 import type { ConnectionService } from "../connection/connectionService";
 import type { StatusService } from "../connection/statusService";
 import type { DeviceService } from "../devices/deviceService";
+import { trackForgottenDevice } from "../devices/forgottenDevice";
 import type { DiscoveryService } from "../scan/discoveryService";
 import { createStoredDocument } from "../storage/storedDocument";
 
@@ -29,7 +31,7 @@ export interface SiteCheckState {
   isLoaded: boolean;
   /** Null until the first unit is found. */
   check: SiteCheck | null;
-  isSaveFailed: boolean;
+  hasSaveFailed: boolean;
 }
 
 /** Holds the current site check. A connection that the user opens by hand also checks its unit. */
@@ -63,7 +65,7 @@ export function createSiteCheckService({
   const store = createStore<SiteCheckState>(() => ({
     isLoaded: false,
     check: null,
-    isSaveFailed: false,
+    hasSaveFailed: false,
   }));
   const document = createStoredDocument({
     storage,
@@ -71,6 +73,7 @@ export function createSiteCheckService({
     schema: storedCheckSchema,
     emptyData: null,
   });
+  const isForgotten = trackForgottenDevice(connection, devices);
   /** Unit records that failed validation. Every save writes them back unchanged. */
   let damagedUnits: unknown[] = [];
 
@@ -84,7 +87,7 @@ export function createSiteCheckService({
     store.setState({
       isLoaded: true,
       check: stored && { ...stored, units },
-      isSaveFailed: document.getProblem() !== null,
+      hasSaveFailed: document.getProblem() !== null,
     });
   }
 
@@ -93,7 +96,7 @@ export function createSiteCheckService({
     const isSaved = await document.saveData(
       () => check && { ...check, units: [...check.units, ...damagedUnits] },
     );
-    store.setState({ isSaveFailed: !isSaved });
+    store.setState({ hasSaveFailed: !isSaved });
   }
 
   function updateUnit(deviceId: string, changes: Partial<SiteUnit>): void {
@@ -123,19 +126,25 @@ export function createSiteCheckService({
     await saveCheck(null);
   }
 
-  function recordReset(command: PendingCommand): void {
-    if (command.op === "reset") updateUnit(command.device.id, { lastResetAt: command.sentAt });
+  /** The unit counts as unchecked until a later link shows that it came back. */
+  function recordReset({ op, device, sentAt }: PendingCommand): void {
+    if (op === "reset") updateUnit(device.id, { lastResetAt: sentAt, failure: "unreadSinceReset" });
+  }
+
+  /** The last frame of a link is recorded, so that a fault which the installer cleared shows as cleared. */
+  function recordEndedLink({ device, mode, security, expectedDisconnect }: ConnectionState): void {
+    if (device === null || mode !== "control" || isForgotten(device.id)) return;
+    const deviceStatus = status.store.getState().status;
+    if (security === "failed") {
+      updateUnit(device.id, { failure: "pairingRequired" });
+    } else if (deviceStatus) {
+      const failure = expectedDisconnect === "reset" ? "unreadSinceReset" : null;
+      updateUnit(device.id, { result: createUnitResult(deviceStatus), failure });
+    }
   }
 
   connection.store.subscribe((current, previous) => {
-    const wasReady = previous.state === "ready" && previous.mode === "control";
-    const deviceStatus = status.store.getState().status;
-    // The last frame of a link is recorded, so that a fault which the installer cleared shows as cleared.
-    if (wasReady && current.state !== "ready" && previous.device && deviceStatus) {
-      // That frame precedes an acked reset, and does not show that the unit came back.
-      const failure = previous.expectedDisconnect === "reset" ? "unreadSinceReset" : null;
-      updateUnit(previous.device.id, { result: createUnitResult(deviceStatus), failure });
-    }
+    if (previous.state === "ready" && current.state !== "ready") recordEndedLink(previous);
   });
   commands.events.on("settled", ({ command, outcome }) => {
     if (outcome.state === "acked") recordReset(command);

@@ -26,9 +26,14 @@ test("draws a wide column as a flat band", () => {
 
 test("marks a dip that borders a gap", () => {
   const columns = [createColumn(0, 100, 9, 9), createColumn(100, 200, 1, 9)];
-  expect(createSeriesPaths(columns, timeScale, (value) => 10 - value, 10).edgeSpikes).toBe(
+  expect(createSeriesPaths(columns, timeScale, (value) => 10 - value, 10).edgeMarks).toBe(
     "M20,9V1",
   );
+});
+
+test("marks a steady reading that stands alone between gaps", () => {
+  const columns = [createColumn(100, 110, 5, 5)];
+  expect(createSeriesPaths(columns, timeScale, (value) => value, 10).edgeMarks).toBe("M10.5,5V5");
 });
 
 test("draws separate shapes on both sides of a gap", () => {

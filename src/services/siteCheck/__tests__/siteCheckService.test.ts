@@ -113,6 +113,25 @@ describe("a connection that the user opens", () => {
     },
   );
 
+  test("does not check a unit whose link is not secure", async () => {
+    const { services, simulator, connectDevice, getUnit } = await createTestSite();
+    simulator.setLinkSecurity(SAC.id, false);
+    await connectDevice();
+    services.connection.disconnect();
+
+    expect(getUnit(SAC)?.failure).toBe("pairingRequired");
+  });
+
+  test("records nothing after its unit is forgotten", async () => {
+    const { services, connectDevice, getUnit } = await createTestSite();
+    await connectDevice();
+    await services.devices.rememberDevice(SAC);
+    await services.devices.forgetDevice(SAC.id);
+    services.connection.disconnect();
+
+    expect(getUnit(SAC)?.result).toBeNull();
+  });
+
   test("records a reset whose ack is late", async () => {
     const { services, simulator, connectDevice, getUnit } = await createTestSite();
     simulator.setAckDelay(SAC.id, 3500);
@@ -191,7 +210,7 @@ describe("storage", () => {
       const { services, simulator, getUnits } = await loadEntry(entry);
 
       expect(getUnits()).toHaveLength(1);
-      expect(services.siteCheck.store.getState().isSaveFailed).toBe(true);
+      expect(services.siteCheck.store.getState().hasSaveFailed).toBe(true);
       expect(simulator.storedValues.get(KEY)).toBe(entry);
     },
   );
@@ -226,7 +245,7 @@ describe("storage", () => {
     await services.siteCheck.clearCheck();
     await advanceTime(1000);
 
-    expect(services.siteCheck.store.getState().isSaveFailed).toBe(false);
+    expect(services.siteCheck.store.getState().hasSaveFailed).toBe(false);
     expect(simulator.storedValues.get(KEY)).toContain(SAC.id);
   });
 

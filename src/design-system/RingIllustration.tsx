@@ -3,9 +3,10 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
 import type { IconName } from "./Icon";
 import { IconTile } from "./IconTile";
-import { useColors, useIsCompactLayout } from "./theme";
+import { useColors } from "./theme";
+import { useIsCompactLayout } from "./useIsCompactLayout";
 
-interface OrbitProps {
+interface RingIllustrationProps {
   icon: IconName;
   isEmphasized?: boolean;
   /** Absolutely positioned decorations on the outer ring. */
@@ -13,12 +14,16 @@ interface OrbitProps {
 }
 
 /** The illustration of full-screen states: an icon inside radio rings. */
-export function Orbit({ icon, isEmphasized = false, children }: OrbitProps): ReactElement {
+export function RingIllustration({
+  icon,
+  isEmphasized = false,
+  children,
+}: RingIllustrationProps): ReactElement {
   const colors = useColors();
   const size = useIsCompactLayout() ? 140 : 220;
   const center = size / 2;
   return (
-    <View aria-hidden style={[styles.orbit, { width: size, height: size }]}>
+    <View aria-hidden style={[styles.rings, { width: size, height: size }]}>
       <View style={StyleSheet.absoluteFill}>
         <Svg width={size} height={size}>
           <Circle
@@ -45,5 +50,5 @@ export function Orbit({ icon, isEmphasized = false, children }: OrbitProps): Rea
 }
 
 const styles = StyleSheet.create({
-  orbit: { alignSelf: "center", alignItems: "center", justifyContent: "center" },
+  rings: { alignSelf: "center", alignItems: "center", justifyContent: "center" },
 });
