@@ -6,7 +6,7 @@ import type { Variant } from "./variants";
 /** Units of the default scenario. */
 export const UNIT_IDS = {
   shop: "C4:7F:51:A2:4F:2A",
-  spare: "C4:7F:51:A2:0B:3E",
+  secondSac: "C4:7F:51:A2:0B:3E",
   inverter: "C4:7F:51:A2:91:C7",
   pump: "C4:7F:51:A2:77:D0",
 };
@@ -34,7 +34,7 @@ export class Preview {
     return this.page.getByRole(role, { name, exact: true }).first();
   }
 
-  press(name: string | RegExp, role: ControlRole = "button") {
+  pressControl(name: string | RegExp, role: ControlRole = "button") {
     return this.getControl(name, role).click();
   }
 
@@ -54,7 +54,17 @@ export class Preview {
     }).toPass({ intervals: [0] });
   }
 
-  simulate<Method extends keyof Simulator>(method: Method, ...args: unknown[]) {
+  /** CSS animations run in real time, also while the clock is paused. Spinners never finish. */
+  waitForAnimations() {
+    return this.page.evaluate(async () => {
+      const animations = document
+        .getAnimations()
+        .filter(({ effect }) => effect?.getTiming().iterations === 1);
+      await Promise.allSettled(animations.map(({ finished }) => finished));
+    });
+  }
+
+  callSimulator<Method extends keyof Simulator>(method: Method, ...args: unknown[]) {
     return this.page.evaluate(([name, values]) => globalThis.simulator[name](...values), [
       method,
       args,
@@ -62,7 +72,7 @@ export class Preview {
   }
 
   pressUnit(id: string) {
-    return this.press(new RegExp(id.replaceAll(":", "").slice(-4)));
+    return this.pressControl(new RegExp(id.replaceAll(":", "").slice(-4)));
   }
 
   async connectUnit(id: string) {
@@ -71,21 +81,21 @@ export class Preview {
   }
 
   async openRenameSheet() {
-    await this.press(this.text.device.menu.title);
-    await this.press(this.text.device.menu.rename);
+    await this.pressControl(this.text.device.menu.title);
+    await this.pressControl(this.text.device.menu.rename);
   }
 
   async renameUnit(nickname: string) {
     await this.openRenameSheet();
     await this.page.getByRole("textbox").fill(nickname);
-    await this.press(this.text.common.save);
+    await this.pressControl(this.text.common.save);
     await this.page.getByRole("dialog").waitFor({ state: "detached" });
   }
 
   /** Confirms Shutdown and presses the hold button. `page.mouse.up()` releases it. */
   async startShutdownHold() {
-    await this.press(this.text.device.shutdown);
-    await this.press(this.text.command.confirm.shutdown.action);
+    await this.pressControl(this.text.device.shutdown);
+    await this.pressControl(this.text.command.confirm.shutdown.action);
     await this.getControl(this.text.command.hold.label).hover();
     await this.page.mouse.down();
   }

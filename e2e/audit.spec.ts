@@ -1,9 +1,9 @@
 import { expect } from "@playwright/test";
 import axe from "axe-core";
+import { FLOWS } from "./flows";
+import { defineFlowTests } from "./flows/flow";
 import { findOverflowingTexts, findSmallControls } from "./layoutChecks";
 import type { Preview } from "./Preview";
-import { TOURS } from "./tours";
-import { defineTourTests } from "./tours/tour";
 
 const MIN_TOUCH_TARGET = 48;
 
@@ -25,16 +25,9 @@ async function findAxeViolations({ page }: Preview) {
   return result;
 }
 
-defineTourTests(TOURS, async (app, _variantName, stateName) => {
+defineFlowTests(FLOWS, async (app, _variantName, stateName) => {
   const { page } = app;
-  await page.evaluate(() =>
-    Promise.allSettled(
-      document
-        .getAnimations()
-        .filter(({ effect }) => effect?.getTiming().iterations === 1)
-        .map(({ finished }) => finished),
-    ),
-  );
+  await app.waitForAnimations();
   const findings = {
     axeViolations: await findAxeViolations(app),
     smallControls: await page.evaluate(findSmallControls, MIN_TOUCH_TARGET),

@@ -9,7 +9,7 @@ export default defineConfig({
   fullyParallel: true,
   timeout: 300_000,
   expect: { timeout: 20_000 },
-  // Some tours catch a toast in real time, which a stalled machine can miss.
+  // Some flows catch a toast in real time, which a stalled machine can miss.
   retries: process.env.CI ? 1 : 0,
   reporter: "list",
   use: {

@@ -16,12 +16,12 @@ async function openShopUnit(page) {
   await app.openScenario("default");
   await app.connectUnit(shop);
   await app.pauseClock();
-  await playTime(app, 1000);
+  await advanceTimeWithLayout(app, 1000);
   return app;
 }
 
 /** Advances the paused clock in steps, with a browser layout before each, as a running page has. */
-async function playTime(app: Preview, durationMs: number) {
+async function advanceTimeWithLayout(app: Preview, durationMs: number) {
   for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += STEP_MS) {
     await app.page.evaluate(
       () =>
@@ -33,12 +33,13 @@ async function playTime(app: Preview, durationMs: number) {
 
 /** Taps the control's position, whatever covers it. */
 async function tapPosition(app: Preview, name: string, role: "button" | "switch" | "radio") {
+  await app.waitForAnimations();
   const { x, y, width, height } = await app.getControl(name, role).boundingBox();
   await app.page.mouse.click(x + width / 2, y + height / 2);
 }
 
 const getWrittenOps = async (app: Preview) =>
-  (await app.simulate("getWrittenFrames", shop)).map(([, op]) => op);
+  (await app.callSimulator("getWrittenFrames", shop)).map(([, op]) => op);
 
 test("sends a tap on a settled screen", async ({ page }) => {
   const app = await openShopUnit(page);
@@ -49,8 +50,7 @@ test("sends a tap on a settled screen", async ({ page }) => {
 test("ignores a tap on a confirm button that has just appeared", async ({ page }) => {
   const app = await openShopUnit(page);
   await tapPosition(app, "Inverter", "switch");
-  await app.waitForText("Solar is the active source");
-  await playTime(app, SECOND_TAP_MS);
+  await advanceTimeWithLayout(app, SECOND_TAP_MS);
   await tapPosition(app, "Turn off inverter", "button");
   expect(await getWrittenOps(app)).toEqual([]);
 });
@@ -58,10 +58,9 @@ test("ignores a tap on a confirm button that has just appeared", async ({ page }
 test("ignores a tap on a switch that a sheet has just uncovered", async ({ page }) => {
   const app = await openShopUnit(page);
   await tapPosition(app, "Device menu", "button");
-  await app.waitForText("Connect at launch");
-  await playTime(app, 1000);
+  await advanceTimeWithLayout(app, 1000);
   await tapPosition(app, "Close", "button");
-  await playTime(app, SECOND_TAP_MS);
+  await advanceTimeWithLayout(app, SECOND_TAP_MS);
   await page.getByRole("dialog").waitFor({ state: "detached" });
   await tapPosition(app, "Generator", "switch");
   expect(await getWrittenOps(app)).toEqual([]);
@@ -69,10 +68,10 @@ test("ignores a tap on a switch that a sheet has just uncovered", async ({ page 
 
 test("ignores a tap on a control that a banner has just moved", async ({ page }) => {
   const app = await openShopUnit(page);
-  await app.simulate("setFaultCode", shop, 12);
-  await app.simulate("sendStatusFrame", shop);
+  await app.callSimulator("setFaultCode", shop, 12);
+  await app.callSimulator("sendStatusFrame", shop);
   await app.waitForText("Fault code 12");
-  await playTime(app, SECOND_TAP_MS);
+  await advanceTimeWithLayout(app, SECOND_TAP_MS);
   await tapPosition(app, "Grid", "radio");
   expect(await getWrittenOps(app)).toEqual([]);
 });
@@ -80,10 +79,10 @@ test("ignores a tap on a control that a banner has just moved", async ({ page })
 test("ignores a tap on a switch that a toast has just uncovered", async ({ page }) => {
   const app = await openShopUnit(page);
   await tapPosition(app, "Generator", "radio");
-  await playTime(app, 1000);
+  await advanceTimeWithLayout(app, 1000);
   await page.getByRole("alert").click();
   await page.getByRole("alert").waitFor({ state: "detached" });
-  await playTime(app, SECOND_TAP_MS);
+  await advanceTimeWithLayout(app, SECOND_TAP_MS);
   await tapPosition(app, "Generator", "switch");
   expect(await getWrittenOps(app)).toEqual([]);
 });
