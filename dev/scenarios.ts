@@ -99,7 +99,7 @@ function addFailingUnits(simulator: Simulator): void {
   }
 }
 
-function createFirstLaunch(label: string, options: SimulatorOptions): Scenario {
+function createFirstLaunchScenario(label: string, options: SimulatorOptions): Scenario {
   return {
     label: `First launch, ${label}`,
     description: "A fresh install that has not asked for permission yet.",
@@ -141,9 +141,11 @@ export const SCENARIOS = {
     options: { latencies: RADIO_LATENCIES },
     addDevices: addFailingUnits,
   },
-  "first-launch": createFirstLaunch("Android 12+", { permissionKind: "nearbyDevices" }),
-  "first-launch-android-11": createFirstLaunch("Android 11", { permissionKind: "location" }),
-  "first-launch-ios": createFirstLaunch("iOS", { permissionKind: "bluetooth" }),
+  "first-launch": createFirstLaunchScenario("Android 12+", { permissionKind: "nearbyDevices" }),
+  "first-launch-android-11": createFirstLaunchScenario("Android 11", {
+    permissionKind: "location",
+  }),
+  "first-launch-ios": createFirstLaunchScenario("iOS", { permissionKind: "bluetooth" }),
 } satisfies Record<string, Scenario>;
 
 export type ScenarioName = keyof typeof SCENARIOS;

@@ -6,11 +6,11 @@ import type { Latencies } from "./link";
 import { INITIAL_PHONE_STATE, Phone, type PhoneState } from "./phone";
 import { createPhoneControls, type PhoneControls } from "./phoneControls";
 import {
-  createGatedStorage,
+  createFaultInjectingStorage,
   createMemoryStorage,
   createSecureStorage,
   type StorageFailure,
-  StorageGate,
+  StorageFaultInjector,
 } from "./storage";
 import { Transport } from "./transport";
 
@@ -60,8 +60,8 @@ export function createSimulator(options: SimulatorOptions = {}): {
   } = options;
   const phone = new Phone({ ...INITIAL_PHONE_STATE, ...phoneState });
   const transport = new Transport(phone, { ...ZERO_LATENCIES, ...latencies });
-  const storageGate = new StorageGate();
-  const secureStorageGate = new StorageGate();
+  const storageFaultInjector = new StorageFaultInjector();
+  const secureStorageFaultInjector = new StorageFaultInjector();
   const playedHaptics: HapticKind[] = [];
   let isScreenAwake = false;
 
@@ -74,8 +74,10 @@ export function createSimulator(options: SimulatorOptions = {}): {
     permissions: phone.createPermissions(),
     systemSettings: phone.createSystemSettings(),
     lifecycle: phone.createLifecycle(),
-    storage: createGatedStorage(storageBackend, storageGate),
-    secureStorage: createSecureStorage(createGatedStorage(secureStorageBackend, secureStorageGate)),
+    storage: createFaultInjectingStorage(storageBackend, storageFaultInjector),
+    secureStorage: createSecureStorage(
+      createFaultInjectingStorage(secureStorageBackend, secureStorageFaultInjector),
+    ),
     haptics: { playHaptic: (kind) => void playedHaptics.push(kind) },
     wakeLock: {
       setScreenAwake(isAwake) {
@@ -91,13 +93,13 @@ export function createSimulator(options: SimulatorOptions = {}): {
     storedValues,
     secureValues,
     setStorageFailure(failure) {
-      storageGate.failure = failure;
+      storageFaultInjector.failure = failure;
     },
     setSecureStorageFailure(failure) {
-      secureStorageGate.failure = failure;
+      secureStorageFaultInjector.failure = failure;
     },
-    getStorageFailure: () => storageGate.failure,
-    getStorageWriteCount: () => storageGate.writeCount,
+    getStorageFailure: () => storageFaultInjector.failure,
+    getStorageWriteCount: () => storageFaultInjector.writeCount,
     getPlayedHaptics: () => [...playedHaptics],
     isScreenAwake: () => isScreenAwake,
   };

@@ -14,7 +14,7 @@ export type SystemPage =
 
 export interface PhoneState {
   /** Also selects the platform: `bluetooth` is iOS, and the other kinds are Android. */
-  permissionKind: PermissionKind;
+  readonly permissionKind: PermissionKind;
   /** `undetermined` means not asked yet. While it is `blocked`, no request prompts. */
   permissionStatus: PermissionAnswer | "undetermined";
   /** What the user answers to each following permission prompt. */
@@ -83,38 +83,29 @@ export class Phone {
   }
 
   createPermissions(): BluetoothPermissions {
-    const phone = this;
     return {
-      get kind() {
-        return phone.state.permissionKind;
+      kind: this.state.permissionKind,
+      checkPermission: async () => {
+        if (this.isIos()) return "deferred";
+        return this.state.permissionStatus === "granted" ? "granted" : "denied";
       },
-      async checkPermission() {
-        if (phone.isIos()) return "deferred";
-        return phone.state.permissionStatus === "granted" ? "granted" : "denied";
-      },
-      async requestPermission() {
-        if (phone.isIos()) return "deferred";
-        const { permissionStatus } = phone.state;
+      requestPermission: async () => {
+        if (this.isIos()) return "deferred";
+        const { permissionStatus } = this.state;
         const isFinal = permissionStatus === "granted" || permissionStatus === "blocked";
-        return isFinal ? permissionStatus : phone.promptForPermission();
+        return isFinal ? permissionStatus : this.promptForPermission();
       },
     };
   }
 
   createSystemSettings(): SystemSettings {
-    const getAndroidAction = (page: SystemPage): (() => void) | null =>
+    const createAndroidAction = (page: SystemPage): (() => void) | null =>
       this.isIos() ? null : () => this.openPage(page);
     return {
       openAppSettings: () => this.openPage("appSettings"),
-      get requestBluetoothEnable() {
-        return getAndroidAction("bluetoothEnable");
-      },
-      get openBluetoothSettings() {
-        return getAndroidAction("bluetoothSettings");
-      },
-      get openLocationSettings() {
-        return getAndroidAction("locationSettings");
-      },
+      requestBluetoothEnable: createAndroidAction("bluetoothEnable"),
+      openBluetoothSettings: createAndroidAction("bluetoothSettings"),
+      openLocationSettings: createAndroidAction("locationSettings"),
     };
   }
 

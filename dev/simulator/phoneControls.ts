@@ -1,12 +1,10 @@
 import type { AdapterState } from "@/domain/ports/bleTransport";
-import type { PermissionKind } from "@/domain/ports/platform";
 import type { Latencies } from "./link";
 import type { PermissionAnswer, Phone, PhoneState, SystemPage } from "./phone";
 import type { Transport } from "./transport";
 
 /** `PhoneState` documents the values of the setters. */
 export interface PhoneControls {
-  setPermissionKind(kind: PermissionKind): void;
   setPermissionStatus(status: PhoneState["permissionStatus"]): void;
   setPermissionAnswer(answer: PermissionAnswer): void;
   /** Any state but `on` ends scans, connect attempts and links. */
@@ -38,7 +36,6 @@ export function createPhoneControls(phone: Phone, transport: Transport): PhoneCo
   }
 
   return {
-    setPermissionKind: createSetter("permissionKind"),
     setPermissionStatus: createSetter("permissionStatus"),
     setPermissionAnswer: createSetter("permissionAnswer"),
     setAdapterState: createSetter("adapterState"),

@@ -5,7 +5,7 @@ const ALIAS_PATTERN = /^[\w.-]+$/;
 export type StorageFailure = "none" | "read" | "write" | "all";
 
 /** Counts the writes to one storage and fails the operations that `failure` names. */
-export class StorageGate {
+export class StorageFaultInjector {
   failure: StorageFailure = "none";
   writeCount = 0;
 
@@ -34,12 +34,15 @@ export function createMemoryStorage(values: Map<string, string>): KeyValueStorag
   };
 }
 
-export function createGatedStorage(storage: KeyValueStorage, gate: StorageGate): KeyValueStorage {
+export function createFaultInjectingStorage(
+  storage: KeyValueStorage,
+  injector: StorageFaultInjector,
+): KeyValueStorage {
   return {
-    readItems: (keys) => gate.runOperation("read", () => storage.readItems(keys)),
-    writeItems: (entries) => gate.runOperation("write", () => storage.writeItems(entries)),
-    removeItems: (keys) => gate.runOperation("write", () => storage.removeItems(keys)),
-    listKeys: () => gate.runOperation("read", () => storage.listKeys()),
+    readItems: (keys) => injector.runOperation("read", () => storage.readItems(keys)),
+    writeItems: (entries) => injector.runOperation("write", () => storage.writeItems(entries)),
+    removeItems: (keys) => injector.runOperation("write", () => storage.removeItems(keys)),
+    listKeys: () => injector.runOperation("read", () => storage.listKeys()),
   };
 }
 
