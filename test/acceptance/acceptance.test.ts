@@ -2,6 +2,7 @@ import { screen, within } from "@testing-library/react-native";
 import { StyleSheet } from "react-native";
 import { advanceAppTime, createTestApp, pressControl, runInApp } from "../createTestApp";
 import { AESB, SAC, SAPS } from "../createTestServices";
+import { IS_ANDROID } from "../platform";
 import {
   COLORS,
   completeShutdownHold,
@@ -13,7 +14,6 @@ import {
   getRow,
   getRowNames,
   getSwitch,
-  IS_ANDROID,
   openDevice,
   pressButton,
   pullToRefresh,

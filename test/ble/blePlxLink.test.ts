@@ -1,5 +1,5 @@
 import { COMMAND_CHARACTERISTIC_UUID, SERVICE_UUID } from "@/domain/vendorProfile";
-import { SAMPLE_FRAME } from "./fakes/FakePeripheral";
+import { SAMPLE_FRAME } from "../sampleFrame";
 import { STALLED } from "./fakes/fakeBlePlxModule";
 import {
   createBlePlxHarness,

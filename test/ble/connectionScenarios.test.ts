@@ -1,10 +1,10 @@
 import { advanceTime } from "../createTestServices";
+import { IS_ANDROID } from "../platform";
 import { STALLED } from "./fakes/fakeBlePlxModule";
 import {
   CONNECT_ERROR,
   createNativeError,
   GATT_133_ERROR,
-  IS_ANDROID,
   LINK_LOSS_ERROR,
   PROTECTED_READ_ERROR,
   PROTECTED_SUBSCRIBE_ERROR,
@@ -169,7 +169,7 @@ test.each([
   expect(app.getConnection()).toMatchObject({ state: "reconnecting", error: "linkLost" });
 });
 
-test("16. the old link's disconnect event leaves the new link Ready (domo-van 141a0c6)", async () => {
+test("16. the old link's disconnect event leaves the new link Ready", async () => {
   const app = await launchConnectedServices(scenario);
   scenario.radio.dropLink(DEVICE_ID);
   await advanceTime(1000 + SETTLE_MS);
@@ -180,7 +180,7 @@ test("16. the old link's disconnect event leaves the new link Ready (domo-van 14
   expect([app.getConnection().state, scenario.getConnectCount()]).toEqual(["ready", 2]);
 });
 
-test("17. a connect that survives its cancel is disconnected at once (domo-van ebf22e5)", async () => {
+test("17. a connect that survives its cancel is disconnected at once", async () => {
   scenario.blePlx.scriptOutcomes("cancelDeviceConnection", { errorCode: 205 }, { errorCode: 205 });
   const app = await launchServices(scenario);
   await app.connectDevice(0);
@@ -192,7 +192,7 @@ test("17. a connect that survives its cancel is disconnected at once (domo-van e
   expect([app.getConnection().state, scenario.radio.connectedIds.size]).toEqual(["idle", 0]);
 });
 
-test("18. a write that never settles is cancelled with its link at 3 s (domo-van abef4ad)", async () => {
+test("18. a write that never settles is cancelled with its link at 3 s", async () => {
   const app = await launchConnectedServices(scenario);
   scenario.blePlx.scriptOutcomes("writeCharacteristicForDevice", STALLED);
   await app.sendFanCommand();
@@ -204,7 +204,7 @@ test("18. a write that never settles is cancelled with its link at 3 s (domo-van
   expect(scenario.radio.connectedIds.size).toBe(0);
 });
 
-test("19. a hold that spans a link loss writes nothing (domo-van 5b764c0)", async () => {
+test("19. a hold that spans a link loss writes nothing", async () => {
   const app = await launchConnectedServices(scenario);
   app.startShutdownHold();
   scenario.radio.dropLink(DEVICE_ID);

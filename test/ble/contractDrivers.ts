@@ -1,8 +1,8 @@
 import { createSimulator } from "../../dev/simulator/createSimulator";
+import { IS_ANDROID } from "../platform";
 import { STALLED } from "./fakes/fakeBlePlxModule";
 import {
   CONNECT_ERROR,
-  IS_ANDROID,
   PROTECTED_READ_ERROR,
   PROTECTED_SUBSCRIBE_ERROR,
 } from "./fakes/nativeError";

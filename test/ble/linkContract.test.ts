@@ -1,6 +1,6 @@
+import { IS_ANDROID } from "../platform";
+import { SAMPLE_FRAME } from "../sampleFrame";
 import { DRIVERS } from "./contractDrivers";
-import { SAMPLE_FRAME } from "./fakes/FakePeripheral";
-import { IS_ANDROID } from "./fakes/nativeError";
 import {
   openLink,
   openMonitoredLink,
@@ -83,11 +83,17 @@ describe.each(DRIVERS)("BleLink contract: %s", (_name, createDriver) => {
   });
 
   describe("writeCommand", () => {
-    test("writes the bytes once, and the next frame echoes their seq", async () => {
-      const { link, frames } = await openMonitoredLink(driver.transport);
+    test("writes the bytes once", async () => {
+      const { link } = await openMonitoredLink(driver.transport);
 
       expect(await settlePromise(writeFanCommand(link))).toEqual({ isSettled: true });
       expect(driver.getWrittenFrames()).toEqual([[0x80, 0x13, 0x01]]);
+    });
+
+    test("is followed by a frame that echoes its seq", async () => {
+      const { link, frames } = await openMonitoredLink(driver.transport);
+      await settlePromise(writeFanCommand(link));
+
       expect(frames.at(-1)[11]).toBe(0x80);
     });
 
@@ -119,14 +125,17 @@ describe.each(DRIVERS)("BleLink contract: %s", (_name, createDriver) => {
     test.each([
       ["closed", "cancelled", (link) => link.close()],
       ["lost", "linkLost", () => driver.dropLink()],
-    ])("on a %s link, rejects with %s and spares the next link", async (_state, kind, endLink) => {
-      const { link: oldLink } = await openLink(driver.transport);
-      endLink(oldLink);
-      await openLink(driver.transport);
+    ])(
+      "on a %s link, rejects with %s and does not affect the next link",
+      async (_state, kind, endLink) => {
+        const { link: oldLink } = await openLink(driver.transport);
+        endLink(oldLink);
+        await openLink(driver.transport);
 
-      const outcome = await settlePromise(writeFanCommand(oldLink));
-      expect([outcome.errorKind, driver.getWrittenFrames()]).toEqual([kind, []]);
-    });
+        const outcome = await settlePromise(writeFanCommand(oldLink));
+        expect([outcome.errorKind, driver.getWrittenFrames()]).toEqual([kind, []]);
+      },
+    );
   });
 
   test.each(["dropLink", "disableBluetooth"])(

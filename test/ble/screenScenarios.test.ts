@@ -1,13 +1,17 @@
 import { screen } from "@testing-library/react-native";
-import { createGestureController } from "react-native-gesture-handler/jest-utils";
 import { advanceAppTime, createTestApp, pressControl, runInApp } from "../createTestApp";
-import { STALLED } from "./fakes/fakeBlePlxModule";
+import { IS_ANDROID } from "../platform";
 import {
-  CONNECT_ERROR,
-  GATT_133_ERROR,
-  IS_ANDROID,
-  PROTECTED_READ_ERROR,
-} from "./fakes/nativeError";
+  expectNoText,
+  expectText,
+  getButton,
+  getSwitch,
+  pressButton,
+  queryButton,
+  startShutdownHold,
+} from "../screens/appHelpers";
+import { STALLED } from "./fakes/fakeBlePlxModule";
+import { CONNECT_ERROR, GATT_133_ERROR, PROTECTED_READ_ERROR } from "./fakes/nativeError";
 import { createScenario, failShutdownWrite } from "./scenarioHarness";
 import { DEVICE_ID, describeOnAndroid, describeOnIos, SETTLE_MS } from "./transportHarness";
 
@@ -22,29 +26,16 @@ beforeEach(() => {
 
 async function openApp() {
   await createTestApp({ devices: [], adapters: scenario.adapters });
-  if (!IS_ANDROID) await pressControl("button", "Allow");
+  if (!IS_ANDROID) await pressButton("Allow");
   await advanceAppTime(SETTLE_MS);
   await advanceAppTime(500);
 }
 
-async function openDevice() {
+async function openScenarioDevice() {
   await openApp();
-  await pressControl("button", DEVICE_ROW);
+  await pressButton(DEVICE_ROW);
   await advanceAppTime(SETTLE_MS);
 }
-
-async function startShutdownHold() {
-  await openDevice();
-  await pressControl("button", "Shutdown");
-  await pressControl("button", "Continue");
-  const gesture = createGestureController("hold-gesture");
-  await runInApp(() => gesture.begin());
-  return gesture;
-}
-
-const expectText = (text: string | RegExp) => expect(screen.getByText(text)).toBeOnTheScreen();
-const getButton = (name: string | RegExp) => screen.getByRole("button", { name });
-const getFanSwitch = () => screen.getByRole("switch", { name: "Fan" });
 
 test("1 and 2. a packet with only a cached name leaves the row as it is", async () => {
   await openApp();
@@ -58,12 +49,12 @@ test("3. a failed scan start keeps the row and shows no empty state", async () =
   await openApp();
   await advanceAppTime(10_000);
   scenario.blePlx.scriptOutcomes("startDeviceScan", { errorCode: 600 });
-  await pressControl("button", "Scan again");
+  await pressButton("Scan again");
   await advanceAppTime(10_000);
 
   expectText("The scan didn't start");
   expect(getButton(DEVICE_ROW)).toBeOnTheScreen();
-  expect(screen.queryByText(/No compatible devices/)).toBeNull();
+  expectNoText(/No compatible devices/);
 });
 
 describeOnAndroid("on Android", () => {
@@ -81,11 +72,11 @@ describeOnAndroid("on Android", () => {
   test("5. never_ask_again offers Open settings and Ask again", async () => {
     Object.assign(scenario.androidPermissions, { isGranted: false, answer: "never_ask_again" });
     await openApp();
-    await pressControl("button", "Allow");
+    await pressButton("Allow");
     expect(getButton("Open settings")).toBeOnTheScreen();
 
     scenario.androidPermissions.answer = "granted";
-    await pressControl("button", "Ask again");
+    await pressButton("Ask again");
     await advanceAppTime(SETTLE_MS);
     await advanceAppTime(500);
     expect(getButton(DEVICE_ROW)).toBeOnTheScreen();
@@ -93,8 +84,8 @@ describeOnAndroid("on Android", () => {
 
   test("13. status 133 shows no error", async () => {
     scenario.blePlx.scriptOutcomes("connectToDevice", GATT_133_ERROR);
-    await openDevice();
-    expect(screen.queryByRole("button", { name: "Retry" })).toBeNull();
+    await openScenarioDevice();
+    expect(queryButton("Retry")).toBeNull();
 
     await advanceAppTime(500);
     expectText("229.4 V");
@@ -115,9 +106,7 @@ test("7. the Unknown state shows no Bluetooth error", async () => {
   scenario.radio.state = "Unknown";
   await openApp();
   await advanceAppTime(2000);
-  expect(
-    screen.queryByText(/Turn on Bluetooth|isn't available|turned off|didn't start/),
-  ).toBeNull();
+  expectNoText(/Turn on Bluetooth|isn't available|turned off|didn't start/);
 
   await runInApp(() => scenario.radio.setState("PoweredOn"), 500);
   expect(getButton(DEVICE_ROW)).toBeOnTheScreen();
@@ -128,19 +117,19 @@ test.each([
   [10, { errorCode: 402, attErrorCode: 5 }],
 ])("%i. a refused read disables the controls until Pair succeeds", async (_number, error) => {
   scenario.blePlx.scriptOutcomes("readCharacteristicForDevice", error);
-  await openDevice();
+  await openScenarioDevice();
   expectText("Secure pairing required");
-  expect(getFanSwitch()).toBeDisabled();
+  expect(getSwitch("Fan")).toBeDisabled();
 
-  await pressControl("button", "Pair");
+  await pressButton("Pair");
   await advanceAppTime(SETTLE_MS);
-  expect(getFanSwitch()).toBeEnabled();
+  expect(getSwitch("Fan")).toBeEnabled();
 });
 
 describeOnIos("on iOS", () => {
   test("11. an erased bond shows how to forget the unit", async () => {
     scenario.blePlx.scriptOutcomes("connectToDevice", { errorCode: 200, iosErrorCode: 14 });
-    await openDevice();
+    await openScenarioDevice();
 
     expectText(/choose Bluetooth and forget this unit/);
   });
@@ -151,6 +140,7 @@ test.each([
   [false, "Connection lost before the device confirmed"],
 ])("12. a failed shutdown write with isAcked %s shows %j", async (isAcked, expectedText) => {
   scenario.blePlx.scriptOutcomes("writeCharacteristicForDevice", STALLED);
+  await openScenarioDevice();
   const gesture = await startShutdownHold();
   await runInApp(() => gesture.activate(), SETTLE_MS);
   await runInApp(() => failShutdownWrite(scenario, { isAcked }), 500);
@@ -159,38 +149,39 @@ test.each([
 });
 
 test("14. failed reconnects end in Reconnect, with no pairing message", async () => {
-  await openDevice();
+  await openScenarioDevice();
   scenario.blePlx.scriptOutcomes("connectToDevice", CONNECT_ERROR, CONNECT_ERROR, CONNECT_ERROR);
   await runInApp(() => scenario.radio.dropLink(DEVICE_ID), 7500);
 
   expect(getButton("Reconnect")).toBeOnTheScreen();
-  expect(screen.queryByText(/pairing/i)).toBeNull();
+  expectNoText(/pairing/i);
 });
 
 test("17. a connect that survives its cancel opens no screen", async () => {
   scenario.peripheral.isConnectable = false;
   scenario.blePlx.scriptOutcomes("cancelDeviceConnection", { errorCode: 205 }, { errorCode: 205 });
-  await openDevice();
-  await pressControl("button", "Cancel");
+  await openScenarioDevice();
+  await pressButton("Cancel");
   scenario.peripheral.isConnectable = true;
   await advanceAppTime(1000);
 
   expect(getButton(DEVICE_ROW)).toBeOnTheScreen();
-  expect(screen.queryByText("229.4 V")).toBeNull();
+  expectNoText("229.4 V");
 });
 
 test("18. a write that never settles shows No response at 3 s", async () => {
-  await openDevice();
+  await openScenarioDevice();
   scenario.blePlx.scriptOutcomes("writeCharacteristicForDevice", STALLED);
   await pressControl("switch", "Fan");
   await advanceAppTime(3000);
 
   expectText("No response");
-  expect(getFanSwitch()).toBeChecked();
+  expect(getSwitch("Fan")).toBeChecked();
 });
 
 describe("19. an interrupted hold", () => {
   test("writes nothing when the gesture is cancelled", async () => {
+    await openScenarioDevice();
     const gesture = await startShutdownHold();
     await runInApp(() => gesture.cancel(), 3000);
 
@@ -198,17 +189,18 @@ describe("19. an interrupted hold", () => {
   });
 
   test("is dismissed by a link loss, and stays so after the reconnect", async () => {
+    await openScenarioDevice();
     await startShutdownHold();
     await runInApp(() => scenario.radio.dropLink(DEVICE_ID), 2000);
 
-    expect(screen.queryByRole("button", { name: "Hold to shut down" })).toBeNull();
+    expect(queryButton("Hold to shut down")).toBeNull();
     expect([scenario.getConnectCount(), scenario.peripheral.writtenFrames]).toEqual([2, []]);
   });
 });
 
 test("20. silence shows stale at 5 s and Reconnecting at 15 s", async () => {
   scenario.peripheral.isStreaming = false;
-  await openDevice();
+  await openScenarioDevice();
 
   await advanceAppTime(5000);
   expect(screen.getAllByText(/stale/i)).not.toHaveLength(0);
@@ -218,7 +210,7 @@ test("20. silence shows stale at 5 s and Reconnecting at 15 s", async () => {
 
 test("21. a timeout offers Retry and mentions another phone", async () => {
   scenario.peripheral.isConnectable = false;
-  await openDevice();
+  await openScenarioDevice();
   await advanceAppTime(10_000);
 
   expectText(/another phone is connected/);

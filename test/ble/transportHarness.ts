@@ -1,6 +1,6 @@
 import type { BleTransport } from "@/domain/ports/bleTransport";
+import { IS_ANDROID } from "../platform";
 import { installFakeNativeModules } from "./fakes/fakeNativeModules";
-import { IS_ANDROID } from "./fakes/nativeError";
 
 export const DEVICE_ID = IS_ANDROID ? "C4:DE:E2:19:4F:2A" : "6F1B2C3D-1A2B-4C5D-8E9F-0A1B2C3D4F2A";
 

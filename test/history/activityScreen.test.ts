@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { advanceAppTime, pressControl, runInApp } from "../createTestApp";
 import { SAC } from "../createTestServices";
-import { createConnectedApp, matchText, openSampleUnitMenu } from "./historyApp";
+import { createConnectedApp, createTimePattern, openSampleUnitMenu } from "./historyApp";
 
 const getRowText = (title: string) => screen.getByText(title).parent;
 
@@ -40,7 +40,7 @@ test("shows a gap and the source that was found after it", async () => {
   await pressControl("button", /4F2A/);
   await advanceAppTime(250);
   await pressControl("button", /Activity/);
-  expect(screen.getByText(matchText("Not connected 10:00 to 10:07"))).toBeOnTheScreen();
+  expect(screen.getByText(createTimePattern("Not connected 10:00 to 10:07"))).toBeOnTheScreen();
   expect(getRowText("Found on Grid")).toHaveTextContent(/Was on Solar at 10:00/);
 });
 
@@ -79,7 +79,7 @@ describe("without a connection", () => {
 
   test("says since when the unit is not connected", async () => {
     await openSampleLog();
-    expect(screen.getByText(matchText("Not connected since 10:57"))).toBeOnTheScreen();
+    expect(screen.getByText(createTimePattern("Not connected since 10:57"))).toBeOnTheScreen();
   });
 
   test("shows only alerts under the Alerts filter", async () => {

@@ -8,7 +8,7 @@ export function setLocalTime(hour: number, minute = 0) {
 }
 
 /** Matches `text` on the 12-hour or the 24-hour clock. Its times must be before noon. */
-export const matchText = (text: string) =>
+export const createTimePattern = (text: string) =>
   new RegExp(`^${text.replace(/\d+:\d\d/g, "0?$&(\\sAM)?")}$`);
 
 /** Opens the Device screen of the only unit in range, at 10:00. */

@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { createGestureController } from "react-native-gesture-handler/jest-utils";
 import { advanceAppTime, pressControl, runInApp } from "../createTestApp";
 import { SAC, SAPS } from "../createTestServices";
-import { createConnectedApp, matchText, openSampleUnitMenu } from "./historyApp";
+import { createConnectedApp, createTimePattern, openSampleUnitMenu } from "./historyApp";
 
 const getChartTitles = () =>
   screen.getAllByRole("img").map(({ props }) => props["aria-label"].split(" from ")[0]);
@@ -109,7 +109,7 @@ describe("without a connection", () => {
   test("reads the outage under the finger", async () => {
     await openSampleDay();
     await dragOnChart("Output voltage", 236.5);
-    expect(screen.getByText(matchText("6:42"))).toBeOnTheScreen();
+    expect(screen.getByText(createTimePattern("6:42"))).toBeOnTheScreen();
     expect(screen.getByText(/^0\.0 – 2\d\d\.\d V$/)).toBeOnTheScreen();
   });
 

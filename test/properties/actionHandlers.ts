@@ -1,29 +1,8 @@
 import { setImmediate as flushPromises } from "node:timers/promises";
 import type { Services } from "@/composition/createServices";
-import type { AppLifecycle } from "@/domain/ports/platform";
 import type { Oracle } from "./oracle";
+import type { ScriptedLifecycle } from "./scriptedLifecycle";
 import { type ScriptedRadio, STAGES } from "./scriptedRadio";
-
-/** Like React Native's emitter, it calls every listener that was registered when the event began. */
-export class ScriptedLifecycle implements AppLifecycle {
-  readonly listeners = new Set<(isForeground: boolean) => void>();
-  private isInForeground = true;
-
-  isForeground() {
-    return this.isInForeground;
-  }
-
-  observeForeground(listener: (isForeground: boolean) => void) {
-    this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
-  }
-
-  setForeground(isForeground: boolean) {
-    if (isForeground === this.isInForeground) return;
-    this.isInForeground = isForeground;
-    for (const listener of [...this.listeners]) listener(isForeground);
-  }
-}
 
 interface ActionContext {
   services: Services;
@@ -57,24 +36,24 @@ function createUserHandlers({ services: { controls, connection }, radio, oracle 
     oracle.isUserConnecting = false;
   }
 
-  function connect({ unitIndex = 0, mode = "control" }) {
+  function connectUnit({ unitIndex = 0, mode = "control" }) {
     const { device } = radio.units[unitIndex];
     oracle.selection = { deviceId: device.id, mode };
     oracle.lastFrame = null;
     performConnect(() => connection.connect(device, mode));
   }
 
-  function leave() {
+  function disconnectUnit() {
     oracle.selection = null;
     connection.disconnect();
   }
 
   return {
-    connect,
-    leave,
+    connect: connectUnit,
+    leave: disconnectUnit,
     connectAndLeave() {
-      connect({});
-      leave();
+      connectUnit({});
+      disconnectUnit();
     },
     reconnect() {
       // Retry restarts the overlay, which shows no readings.
@@ -181,7 +160,7 @@ export function createActionRunner(context: ActionContext) {
     ...createUserHandlers(context),
     ...createUnitHandlers(context),
     ...createPhoneHandlers(context),
-    recover,
+    recover: recoverConnection,
   };
 
   async function runAction(action) {
@@ -190,7 +169,7 @@ export function createActionRunner(context: ActionContext) {
   }
 
   /** Removes every failure and does what a user would to get the controls back. */
-  async function recover() {
+  async function recoverConnection() {
     const { services, radio, oracle } = context;
     const getConnection = services.connection.store.getState;
     const isUsable = () =>

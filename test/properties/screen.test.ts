@@ -2,10 +2,11 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import fc from "fast-check";
 import { createTestApp } from "../createTestApp";
 import { SAC } from "../createTestServices";
-import { createActionRunner, ScriptedLifecycle } from "./actionHandlers";
+import { createActionRunner } from "./actionHandlers";
 import { sequenceArbitrary } from "./actions";
 import { Oracle } from "./oracle";
 import { getRunParameters, PROPERTY_TIMEOUT_MS } from "./runParameters";
+import { ScriptedLifecycle } from "./scriptedLifecycle";
 import { ScriptedRadio } from "./scriptedRadio";
 import { ScriptedUnit } from "./scriptedUnit";
 

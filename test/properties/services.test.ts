@@ -1,9 +1,10 @@
 import fc from "fast-check";
 import { AESB, createTestServices, SAC, SAPS } from "../createTestServices";
-import { createActionRunner, ScriptedLifecycle } from "./actionHandlers";
+import { createActionRunner } from "./actionHandlers";
 import { sequenceArbitrary } from "./actions";
 import { Oracle } from "./oracle";
 import { getRunParameters, PROPERTY_TIMEOUT_MS } from "./runParameters";
+import { ScriptedLifecycle } from "./scriptedLifecycle";
 import { ScriptedRadio } from "./scriptedRadio";
 import { ScriptedUnit } from "./scriptedUnit";
 

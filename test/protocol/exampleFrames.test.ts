@@ -8,7 +8,7 @@ import {
   SERVICE_UUID,
   STATUS_CHARACTERISTIC_UUID,
 } from "@/domain/vendorProfile";
-import { createTestBench } from "../../dev/simulator/__tests__/testBench";
+import { createTestHarness } from "../../dev/simulator/__tests__/testHarness";
 import {
   ADVERTISING_EXAMPLE,
   COMMAND_EXAMPLES,
@@ -53,14 +53,14 @@ describe("the app's codec", () => {
 
 describe("the simulator", () => {
   test("answers the Grid command with the documented frames", async () => {
-    const { frames, writeCommand } = await createTestBench().monitorUnit();
+    const { frames, writeCommand } = await createTestHarness().monitorUnit();
     await writeCommand(parseHex(GRID_COMMAND_HEX));
     expect(frames).toEqual([[...parseHex(SAMPLE_FRAME_HEX)], [...parseHex(GRID_ACK_FRAME_HEX)]]);
   });
 
   test.each(COMMAND_EXAMPLES)("accepts $hex as $type", async ({ hex, type, seq }) => {
-    const bench = createTestBench({ typeByte: TYPE_BYTES[type] });
-    const { frames, writeCommand } = await bench.monitorUnit();
+    const harness = createTestHarness({ typeByte: TYPE_BYTES[type] });
+    const { frames, writeCommand } = await harness.monitorUnit();
     await writeCommand(parseHex(hex));
     expect(frames.at(-1).slice(11, 13)).toEqual([seq, 0]);
   });

@@ -1,5 +1,5 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
-import { DeviceEventEmitter, Platform } from "react-native";
+import { DeviceEventEmitter } from "react-native";
 import { createGestureController } from "react-native-gesture-handler/jest-utils";
 import { PALETTES } from "@/design-system/palette";
 import { type DeviceIdentity, getIdSuffix } from "@/domain/device";
@@ -12,7 +12,6 @@ type TextMatch = string | RegExp;
 
 /** The presets report the light system theme. */
 export const COLORS = PALETTES.light;
-export const IS_ANDROID = Platform.OS === "android";
 /** The code point of the Material icon "star". */
 export const STAR_GLYPH = "\uE838";
 
@@ -126,7 +125,7 @@ export function createStoredValues(entries: Record<string, unknown>) {
 }
 
 /** Returns `storedValues` in which each unit is remembered under its nickname. */
-export function storeNicknames(...nicknames: [DeviceIdentity, string | null][]) {
+export function createNicknameValues(...nicknames: [DeviceIdentity, string | null][]) {
   return createStoredValues({
     "busbar.devices": nicknames.map(([device, nickname]) => ({
       ...device,

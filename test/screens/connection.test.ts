@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 import type { Simulator } from "../../dev/simulator/createSimulator";
 import { advanceAppTime, pressControl, runInApp } from "../createTestApp";
 import { AESB, SAC } from "../createTestServices";
+import { IS_ANDROID } from "../platform";
 import {
   COLORS,
   expectNoText,
@@ -12,7 +13,6 @@ import {
   getRadio,
   getSheets,
   getSwitch,
-  IS_ANDROID,
   openDevice,
   pressAndroidBack,
   pressButton,
@@ -22,7 +22,7 @@ import {
 
 const getStageLabels = () =>
   screen.getAllByRole("listitem").map(({ props }) => props["aria-label"]);
-const holdByAnotherPhone = (simulator: Simulator) => simulator.setHeldByAnotherPhone(SAC.id, true);
+const connectAnotherPhone = (simulator: Simulator) => simulator.setHeldByAnotherPhone(SAC.id, true);
 const refusePairing = (simulator: Simulator) => simulator.setPairingState(SAC.id, "refused");
 
 function expectDotColor(backgroundColor: string) {
@@ -70,7 +70,7 @@ describe("the connecting overlay", () => {
   });
 
   test("shows the timeout at 10 s with a hint about another phone", async () => {
-    await openDevice(SAC, holdByAnotherPhone);
+    await openDevice(SAC, connectAnotherPhone);
     await advanceAppTime(9999);
     expectNoText("Retry");
     await advanceAppTime(1);
@@ -80,7 +80,7 @@ describe("the connecting overlay", () => {
   });
 
   test("connects on Retry", async () => {
-    const { simulator } = await openDevice(SAC, holdByAnotherPhone);
+    const { simulator } = await openDevice(SAC, connectAnotherPhone);
     await advanceAppTime(10_000);
     simulator.setHeldByAnotherPhone(SAC.id, false);
     await pressButton("Retry");
@@ -138,7 +138,7 @@ describe("the connecting overlay", () => {
 });
 
 describe("the link", () => {
-  async function loseLink() {
+  async function openDeviceAndDropLink() {
     const app = await openDevice();
     app.simulator.setConnectionAllowed(SAC.id, false);
     await runInApp(() => app.simulator.simulateLinkLoss(SAC.id));
@@ -154,7 +154,7 @@ describe("the link", () => {
   });
 
   test("shows an amber dot, the last readings and disabled controls while reconnecting", async () => {
-    await loseLink();
+    await openDeviceAndDropLink();
 
     expectText("Reconnecting · 1 of 3");
     expectDotColor(COLORS.warningIndicator);
@@ -163,7 +163,7 @@ describe("the link", () => {
   });
 
   test("shows a grey dot and Reconnect after the attempts at 1, 3 and 7 s", async () => {
-    await loseLink();
+    await openDeviceAndDropLink();
     await advanceAppTime(6999);
     expectText("Reconnecting · 3 of 3");
     await advanceAppTime(1);
@@ -183,7 +183,7 @@ describe("the link", () => {
       },
     ],
   ])("is restored %s", async (_trigger, restoreLink) => {
-    const { simulator } = await loseLink();
+    const { simulator } = await openDeviceAndDropLink();
     await advanceAppTime(7000);
     simulator.setConnectionAllowed(SAC.id, true);
     await restoreLink(simulator);

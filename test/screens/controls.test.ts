@@ -66,15 +66,28 @@ describe("the outcome", () => {
     expectText(expectedToast);
   });
 
-  test("is announced and felt, and its toast disappears", async () => {
+  test("plays the success haptic after the tap haptic", async () => {
     const { simulator } = await openDevice();
     await pressControl("radio", "House");
 
     expect(simulator.getPlayedHaptics()).toEqual(["tap", "success"]);
+  });
+
+  test("is announced to a screen reader", async () => {
+    await openDevice();
+    await pressControl("radio", "House");
+
     expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
       "Switched to House",
       { queue: true },
     );
+  });
+
+  test("has a toast that disappears within 3 s", async () => {
+    await openDevice();
+    await pressControl("radio", "House");
+    expectText("Switched to House");
+
     await advanceAppTime(3000);
     expectNoText("Switched to House");
   });

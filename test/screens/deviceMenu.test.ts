@@ -1,7 +1,9 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { advanceAppTime, createTestApp, pressControl, runInApp } from "../createTestApp";
 import { SAC } from "../createTestServices";
+import { IS_ANDROID } from "../platform";
 import {
+  createNicknameValues,
   expectNoText,
   expectText,
   getButton,
@@ -10,20 +12,17 @@ import {
   getRowNames,
   getSheets,
   getSwitch,
-  IS_ANDROID,
   openDevice,
   pressAndroidBack,
   pressButton,
   pressMenuItem,
-  pressRow,
   renameDevice,
-  storeNicknames,
   typeNickname,
 } from "./appHelpers";
 
 const getNicknameField = () => screen.getByLabelText("Nickname");
 const openNamedUnit = (nickname = "Shop") =>
-  openDevice(SAC, undefined, { storedValues: storeNicknames([SAC, nickname]) });
+  openDevice(SAC, undefined, { storedValues: createNicknameValues([SAC, nickname]) });
 
 describe("the device menu", () => {
   test.each([
@@ -43,12 +42,14 @@ describe("the device menu", () => {
     expect(screen.queryByRole("switch", { name: "Fan" })).toBeNull();
   });
 
-  test("stars the unit on Remember, which connecting alone does not", async () => {
+  test("does not remember a unit for connecting to it", async () => {
     await openDevice();
     await pressButton("Disconnect");
     expect(getRow(SAC)).not.toHaveAccessibleName(/remembered/);
+  });
 
-    await pressRow();
+  test("remembers the unit on Remember", async () => {
+    await openDevice();
     await pressMenuItem("Remember");
     await pressButton("Disconnect");
     expect(getRow(SAC)).toHaveAccessibleName(/remembered/);
@@ -125,7 +126,7 @@ describe("Rename", () => {
     expect(getHeading("Shop")).toBeOnTheScreen();
   });
 
-  test("clears the nickname for only spaces and keeps the star", async () => {
+  test("clears the nickname for only spaces and still remembers the unit", async () => {
     await openNamedUnit();
     await renameDevice("   ");
     await pressButton("Disconnect");
@@ -134,13 +135,18 @@ describe("Rename", () => {
     expect(getRow(SAC)).toHaveAccessibleName(/remembered/);
   });
 
-  test("keeps the text after a failed save, and saves it on the next attempt", async () => {
+  test("keeps the text after a failed save", async () => {
     const { simulator } = await openDevice();
     simulator.setStorageFailure("write");
     await renameDevice("Barn");
     expectText(/Couldn't save the name on this phone/);
     expect(getNicknameField()).toHaveDisplayValue("Barn");
+  });
 
+  test("saves the text on the attempt after a failed save", async () => {
+    const { simulator } = await openDevice();
+    simulator.setStorageFailure("write");
+    await renameDevice("Barn");
     simulator.setStorageFailure("none");
     await pressButton("Save");
     expect(getHeading("Barn")).toBeOnTheScreen();
@@ -217,7 +223,7 @@ describe(IS_ANDROID ? "the back button" : "the screen reader's escape gesture", 
     ["Site check", /New check/],
   ])("closes only the sheet in %s that %s opens", async (title, buttonName) => {
     await createTestApp({
-      storedValues: storeNicknames([SAC, "Shop"]).set("busbar.settings", "{"),
+      storedValues: createNicknameValues([SAC, "Shop"]).set("busbar.settings", "{"),
     });
     await pressButtons([title, buttonName]);
     await dismissSheet();

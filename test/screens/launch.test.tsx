@@ -48,12 +48,18 @@ describe.each([
     expect(getRowNames()).toEqual(["SAC"]);
   });
 
-  test("names the setting after a permanent denial, and asks again only on Android", async () => {
+  test("names the setting after a permanent denial", async () => {
     await createTestApp({ ...firstLaunch, permissionAnswer: "blocked" });
     await pressButton("Allow");
 
     expectText(expectedRemedy);
     expect(getButton("Open settings")).toBeOnTheScreen();
+  });
+
+  test("offers Ask again after a permanent denial only on Android", async () => {
+    await createTestApp({ ...firstLaunch, permissionAnswer: "blocked" });
+    await pressButton("Allow");
+
     expect(queryButton("Ask again") !== null).toBe(permissionKind !== "bluetooth");
   });
 
@@ -197,7 +203,7 @@ describe("connect at launch", () => {
     expect(simulator.getConnectAttemptCount(SAC.id)).toBe(0);
   });
 
-  test("stars the unit", async () => {
+  test("remembers the unit", async () => {
     await enableLaunchConnection();
 
     expect(getSwitch("Connect at launch")).toBeChecked();
@@ -209,6 +215,14 @@ describe("connect at launch", () => {
     await relaunchApp();
 
     expectText("229.4 V");
+  });
+
+  test.each([0, 1000])("starts no scan when the connect takes %i ms", async (connectMs) => {
+    const { relaunchApp } = await enableLaunchConnection();
+    const { simulator } = await relaunchApp({ latencies: { connectMs } });
+    await advanceAppTime(1000);
+
+    expect(simulator.getScanStartCount()).toBe(0);
   });
 
   test("reaches live readings when the link comes up after the first screen", async () => {

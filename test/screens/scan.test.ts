@@ -4,6 +4,7 @@ import { AESB, SAC, SAPS } from "../createTestServices";
 import {
   COLORS,
   createDevice,
+  createNicknameValues,
   expectNoText,
   expectText,
   getButton,
@@ -15,7 +16,6 @@ import {
   pressButton,
   renameDevice,
   STAR_GLYPH,
-  storeNicknames,
 } from "./appHelpers";
 
 const querySpinner = () => screen.queryByRole("progressbar", { name: "Scanning…" });
@@ -30,7 +30,7 @@ describe("a row", () => {
   });
 
   test("has a star only for a remembered unit", async () => {
-    await createTestApp({ devices: [SAC, AESB], storedValues: storeNicknames([SAC, null]) });
+    await createTestApp({ devices: [SAC, AESB], storedValues: createNicknameValues([SAC, null]) });
 
     expect(getRow(SAC)).toHaveTextContent(new RegExp(STAR_GLYPH));
     expect(getRow(SAC)).toHaveAccessibleName(/remembered/);
@@ -64,7 +64,7 @@ describe("the order", () => {
   const [first, second, third] = ["A", "B", "C"].map(createDevice);
 
   test("is remembered units first, then the strongest signal", async () => {
-    const storedValues = storeNicknames([third, null]);
+    const storedValues = createNicknameValues([third, null]);
     const { addDevice } = await createTestApp({ devices: [], storedValues });
     addDevice(first, -75);
     addDevice(second, -50);
@@ -181,13 +181,13 @@ describe("the scan", () => {
 
 describe("Not in range", () => {
   async function launchWithAbsentUnit(devices = [AESB]) {
-    const app = await createTestApp({ devices, storedValues: storeNicknames([SAC, "Shop"]) });
+    const app = await createTestApp({ devices, storedValues: createNicknameValues([SAC, "Shop"]) });
     await advanceAppTime(10_000);
     return app;
   }
 
   test("is hidden until a scan has completed", async () => {
-    await createTestApp({ devices: [], storedValues: storeNicknames([SAC, "Shop"]) });
+    await createTestApp({ devices: [], storedValues: createNicknameValues([SAC, "Shop"]) });
 
     expectNoText("Not in range");
   });

@@ -4,6 +4,7 @@ import { PALETTES } from "@/design-system/palette";
 import { advanceAppTime, createTestApp, pressControl } from "../createTestApp";
 import { AESB, SAC } from "../createTestServices";
 import {
+  createNicknameValues,
   createStoredValues,
   expectNoText,
   expectText,
@@ -17,7 +18,6 @@ import {
   pressButton,
   pressRow,
   queryButton,
-  storeNicknames,
   typeNickname,
 } from "./appHelpers";
 
@@ -44,7 +44,7 @@ async function openSettings(options?: Parameters<typeof createTestApp>[0]) {
   return app;
 }
 
-async function leaveAndConnect(backLabel = "Back") {
+async function closeSettingsAndConnect(backLabel = "Back") {
   await pressButton(backLabel);
   await pressRow();
 }
@@ -72,7 +72,7 @@ test("About shows the version and what stays on the phone", async () => {
 test("°F converts the temperature tile and its spoken unit", async () => {
   await openSettings();
   await pressControl("radio", "°F");
-  await leaveAndConnect();
+  await closeSettingsAndConnect();
 
   expect(screen.getByText("106.2 °F")).toHaveAccessibleName("106.2 degrees Fahrenheit");
 });
@@ -80,7 +80,7 @@ test("°F converts the temperature tile and its spoken unit", async () => {
 test("Haptics off silences a command", async () => {
   const { simulator } = await openSettings();
   await pressControl("switch", "Haptics");
-  await leaveAndConnect();
+  await closeSettingsAndConnect();
   await pressControl("switch", "Fan");
 
   expectText("Fan is off");
@@ -91,7 +91,7 @@ test("Keep screen on applies only while connected", async () => {
   const { simulator } = await openSettings();
   await pressControl("switch", "Keep screen on");
   expect(simulator.isScreenAwake()).toBe(false);
-  await leaveAndConnect();
+  await closeSettingsAndConnect();
   expect(simulator.isScreenAwake()).toBe(true);
   await pressButton("Disconnect");
   expect(simulator.isScreenAwake()).toBe(false);
@@ -128,7 +128,7 @@ describe("the language", () => {
     await openSettings();
     await pressControl("radio", "Français");
     expect(getHeading("Réglages")).toBeOnTheScreen();
-    await leaveAndConnect("Retour");
+    await closeSettingsAndConnect("Retour");
 
     expect(screen.getByText("41,2 °C")).toHaveAccessibleName("41,2 degrés Celsius");
     expect(getRadio("Solaire")).toBeChecked();
@@ -151,7 +151,7 @@ describe("remembered devices", () => {
   const openWithTwoUnits = () =>
     openSettings({
       devices: [SAC, AESB],
-      storedValues: storeNicknames([SAC, "Shop"], [AESB, "Barn"]),
+      storedValues: createNicknameValues([SAC, "Shop"], [AESB, "Barn"]),
     });
 
   test("say how to add one when there are none", async () => {
@@ -256,7 +256,9 @@ describe("storage problems", () => {
   });
 
   test("Erase removes only the damaged entry", async () => {
-    await openSettings({ storedValues: storeNicknames([SAC, "Shop"]).set("busbar.settings", "{") });
+    await openSettings({
+      storedValues: createNicknameValues([SAC, "Shop"]).set("busbar.settings", "{"),
+    });
     expectText("Some saved data is damaged");
     await pressButton("Erase");
     await pressButton("Erase");

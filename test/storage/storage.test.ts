@@ -15,10 +15,10 @@ async function launchOnStorage(textsByKey = {}, options = {}) {
   const storedValues = new Map(
     Object.entries(format1).map(([key, value]) => [key, textsByKey[key] ?? JSON.stringify(value)]),
   );
-  const bench = await createTestServices({ storedValues, ...options });
-  const { settings, devices } = bench.services;
+  const harness = await createTestServices({ storedValues, ...options });
+  const { settings, devices } = harness.services;
   return {
-    ...bench,
+    ...harness,
     settings,
     devices,
     storedValues,
@@ -162,9 +162,9 @@ test("launches after a failed read and writes nothing over the unread data", asy
 
 describe("a failed save", () => {
   async function launchWithFailingWrites() {
-    const bench = await launchOnStorage();
-    bench.simulator.setStorageFailure("write");
-    return bench;
+    const harness = await launchOnStorage();
+    harness.simulator.setStorageFailure("write");
+    return harness;
   }
 
   test.each([
@@ -173,9 +173,9 @@ describe("a failed save", () => {
     ["Forget", ({ devices }) => devices.forgetDevice(SAC.id)],
     ["Forget all", ({ devices }) => devices.forgetAllDevices()],
   ])("of %s tells the user and changes no device", async (_, saveChange) => {
-    const bench = await launchWithFailingWrites();
-    await saveChange(bench);
-    expect([bench.shownToasts, bench.getRemembered()]).toEqual([
+    const harness = await launchWithFailingWrites();
+    await saveChange(harness);
+    expect([harness.shownToasts, harness.getRemembered()]).toEqual([
       [{ kind: "saveFailed" }],
       FORMAT_1_DEVICES,
     ]);

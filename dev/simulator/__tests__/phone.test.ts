@@ -1,5 +1,5 @@
 import { createSimulator } from "../createSimulator";
-import { advanceTime } from "./testBench";
+import { advanceTime } from "./testHarness";
 
 describe("permissions", () => {
   test.each([

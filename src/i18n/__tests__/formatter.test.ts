@@ -45,18 +45,32 @@ test("an RSSI has the minus sign U+2212", () => {
 });
 
 test.each([
-  [-5, 0, "just now", "à l’instant"],
-  [1.9, 0, "just now", "à l’instant"],
-  [2, 2, "2 s ago", "il y a 2 s"],
-  [59.9, 59, "59 s ago", "il y a 59 s"],
-  [60, 60, "1 min ago", "il y a 1 min"],
-  [3599, 3540, "59 min ago", "il y a 59 min"],
-  [3600, 3600, "1 h ago", "il y a 1 h"],
-  [86_399, 82_800, "23 h ago", "il y a 23 h"],
-  [86_400, 86_400, "1 day ago", "il y a 1 jour"],
-  [172_800, 172_800, "2 days ago", "il y a 2 jours"],
-])("an age of %d s rounds to %d s and is %j or %j", (age, expectedAge, englishText, frenchText) => {
+  [-5, 0],
+  [1.9, 0],
+  [2, 2],
+  [59.9, 59],
+  [60, 60],
+  [3599, 3540],
+  [3600, 3600],
+  [86_399, 82_800],
+  [86_400, 86_400],
+  [172_800, 172_800],
+])("an age of %d s rounds to %d s", (age, expectedAge) => {
   expect(roundAge(age)).toBe(expectedAge);
+});
+
+test.each([
+  [-5, "just now", "à l’instant"],
+  [1.9, "just now", "à l’instant"],
+  [2, "2 s ago", "il y a 2 s"],
+  [59.9, "59 s ago", "il y a 59 s"],
+  [60, "1 min ago", "il y a 1 min"],
+  [3599, "59 min ago", "il y a 59 min"],
+  [3600, "1 h ago", "il y a 1 h"],
+  [86_399, "23 h ago", "il y a 23 h"],
+  [86_400, "1 day ago", "il y a 1 jour"],
+  [172_800, "2 days ago", "il y a 2 jours"],
+])("an age of %d s is %j in English and %j in French", (age, englishText, frenchText) => {
   expect(english.formatAge(age)).toBe(englishText);
   expect(normalizeSpaces(french.formatAge(age))).toBe(frenchText);
 });

@@ -1,18 +1,18 @@
 import { advanceTime, createTestServices } from "../../../test/createTestServices";
 
-async function createAccessBench(options) {
-  const bench = await createTestServices({ permissionStatus: "undetermined", ...options });
-  const { access } = bench.services;
+async function createAccessHarness(options) {
+  const harness = await createTestServices({ permissionStatus: "undetermined", ...options });
+  const { access } = harness.services;
   return {
-    ...bench,
+    ...harness,
     getStatus: () => access.store.getState().status,
     async requestAccess() {
       await access.requestAccess();
       await advanceTime();
     },
     async returnToForeground() {
-      bench.simulator.setForeground(false);
-      bench.simulator.setForeground(true);
+      harness.simulator.setForeground(false);
+      harness.simulator.setForeground(true);
       await advanceTime();
     },
   };
@@ -20,7 +20,7 @@ async function createAccessBench(options) {
 
 describe.each(["nearbyDevices", "location", "bluetooth"])("the %s permission", (permissionKind) => {
   test("is not requested at first launch", async () => {
-    const { services, simulator } = await createAccessBench({ permissionKind });
+    const { services, simulator } = await createAccessHarness({ permissionKind });
     expect(services.access.store.getState()).toEqual({
       status: "permissionMissing",
       permissionKind,
@@ -33,35 +33,38 @@ describe.each(["nearbyDevices", "location", "bluetooth"])("the %s permission", (
     ["off", "bluetoothOff"],
     ["unsupported", "unsupported"],
   ])("when granted with the adapter %s gives %s", async (adapterState, expectedStatus) => {
-    const { requestAccess, getStatus } = await createAccessBench({ permissionKind, adapterState });
+    const { requestAccess, getStatus } = await createAccessHarness({
+      permissionKind,
+      adapterState,
+    });
     await requestAccess();
     expect(getStatus()).toBe(expectedStatus);
   });
 
   test("needs no request after a relaunch", async () => {
-    const { requestAccess, relaunchApp } = await createAccessBench({ permissionKind });
+    const { requestAccess, relaunchApp } = await createAccessHarness({ permissionKind });
     await requestAccess();
     const { services } = await relaunchApp({ permissionStatus: "granted" });
     expect(services.access.store.getState().status).toBe("ready");
   });
 
   test("when blocked stays so on return, and no scan starts", async () => {
-    const bench = await createAccessBench({ permissionKind, permissionAnswer: "blocked" });
-    bench.services.scan.observeDevices();
-    await bench.requestAccess();
-    await bench.returnToForeground();
-    expect([bench.getStatus(), bench.simulator.getScanStartCount()]).toEqual([
+    const harness = await createAccessHarness({ permissionKind, permissionAnswer: "blocked" });
+    harness.services.scan.observeDevices();
+    await harness.requestAccess();
+    await harness.returnToForeground();
+    expect([harness.getStatus(), harness.simulator.getScanStartCount()]).toEqual([
       "permissionBlocked",
       0,
     ]);
   });
 
   test("is detected on return from the system settings", async () => {
-    const bench = await createAccessBench({ permissionKind, permissionAnswer: "blocked" });
-    await bench.requestAccess();
-    bench.simulator.setPermissionStatus("granted");
-    await bench.returnToForeground();
-    expect(bench.getStatus()).toBe("ready");
+    const harness = await createAccessHarness({ permissionKind, permissionAnswer: "blocked" });
+    await harness.requestAccess();
+    harness.simulator.setPermissionStatus("granted");
+    await harness.returnToForeground();
+    expect(harness.getStatus()).toBe("ready");
   });
 });
 
@@ -70,7 +73,7 @@ test.each([
   ["location", "permissionDenied"],
   ["bluetooth", "permissionBlocked"],
 ])("reports one denial of %s as %s", async (permissionKind, expectedStatus) => {
-  const { requestAccess, getStatus } = await createAccessBench({
+  const { requestAccess, getStatus } = await createAccessHarness({
     permissionKind,
     permissionAnswer: "denied",
   });
@@ -79,14 +82,14 @@ test.each([
 });
 
 test("does not persist Android's blocked answer", async () => {
-  const { requestAccess, relaunchApp } = await createAccessBench({ permissionAnswer: "blocked" });
+  const { requestAccess, relaunchApp } = await createAccessHarness({ permissionAnswer: "blocked" });
   await requestAccess();
   const { services } = await relaunchApp({ permissionStatus: "denied" });
   expect(services.access.store.getState().status).toBe("permissionMissing");
 });
 
 test("keeps checking while the adapter state is unknown", async () => {
-  const { getStatus } = await createAccessBench({
+  const { getStatus } = await createAccessHarness({
     permissionStatus: "granted",
     adapterState: "unknown",
   });
@@ -94,7 +97,7 @@ test("keeps checking while the adapter state is unknown", async () => {
 });
 
 test("treats a failed permission check as a missing permission", async () => {
-  const { getStatus } = await createAccessBench({
+  const { getStatus } = await createAccessHarness({
     overrideAdapters: ({ permissions }) => ({
       permissions: {
         ...permissions,

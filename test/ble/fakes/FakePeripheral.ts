@@ -1,5 +1,4 @@
-export const SAMPLE_FRAME = [1, 0xf6, 8, 0xf1, 8, 0x9c, 1, 0x57, 1, 5, 0, 0, 0, 0];
-const LAST_ACK_SEQ_INDEX = 11;
+import { createStatusFrame } from "../../sampleFrame";
 
 /** A SAC that sends the sample readings, and acks every command without changing them. */
 export class FakePeripheral {
@@ -23,6 +22,6 @@ export class FakePeripheral {
   }
 
   createStatusFrame() {
-    return SAMPLE_FRAME.with(LAST_ACK_SEQ_INDEX, this.writtenFrames.at(-1)?.[0] ?? 0);
+    return createStatusFrame(this.writtenFrames.at(-1)?.[0]);
   }
 }

@@ -1,8 +1,8 @@
 import { DeviceEventEmitter } from "react-native";
+import { IS_ANDROID } from "../../platform";
 import { FakePeripheral } from "./FakePeripheral";
 import {
   createNativeError,
-  IS_ANDROID,
   LINK_LOSS_ERROR,
   type NativeErrorFields,
   serializeNativeError,
@@ -19,7 +19,7 @@ export interface Transaction {
   reject(error: Error): void;
 }
 
-export function toBase64(value: number[] | string) {
+export function encodeBase64(value: number[] | string) {
   return Buffer.from(value).toString("base64");
 }
 
@@ -75,7 +75,7 @@ export class FakeRadio {
   }
 
   sendAdvertisement({ id, name = null, localName = null, manufacturerData = null, rssi = -60 }) {
-    const encodedData = manufacturerData && toBase64(manufacturerData);
+    const encodedData = manufacturerData && encodeBase64(manufacturerData);
     const device = { id, name, localName, rssi, manufacturerData: encodedData };
     DeviceEventEmitter.emit("ScanEvent", [null, device]);
   }
@@ -126,7 +126,7 @@ export class FakeRadio {
   }
 
   sendNotification(transactionId: string, bytes: number[]) {
-    DeviceEventEmitter.emit("ReadEvent", [null, { value: toBase64(bytes) }, transactionId]);
+    DeviceEventEmitter.emit("ReadEvent", [null, { value: encodeBase64(bytes) }, transactionId]);
   }
 
   sendMonitorErrorEvent(transactionId: string, error: NativeErrorFields) {

@@ -4,8 +4,9 @@ import {
   SERVICE_UUID,
   STATUS_CHARACTERISTIC_UUID,
 } from "@/domain/vendorProfile";
-import { type FakeRadio, toBase64 } from "./FakeRadio";
-import { createNativeError, IS_ANDROID, type NativeErrorFields } from "./nativeError";
+import { IS_ANDROID } from "../../platform";
+import { encodeBase64, type FakeRadio } from "./FakeRadio";
+import { createNativeError, type NativeErrorFields } from "./nativeError";
 
 /** Calls run in order after this delay, as on a native module's serial queue. */
 const BRIDGE_LATENCY_MS = 1;
@@ -136,7 +137,9 @@ export function createFakeBlePlxModule(radio: FakeRadio) {
         throw createNativeError({ errorCode: IS_ANDROID ? 302 : 404 });
       }
       return runTransaction("readCharacteristicForDevice", id, transactionId, (peripheral) => ({
-        value: toBase64(isStatus ? peripheral.createStatusFrame() : peripheral.firmwareRevision),
+        value: encodeBase64(
+          isStatus ? peripheral.createStatusFrame() : peripheral.firmwareRevision,
+        ),
       }));
     },
 

@@ -1,7 +1,7 @@
 import { AppState, NativeModules, PermissionsAndroid, Platform } from "react-native";
+import { IS_ANDROID } from "../../platform";
 import { FakeRadio } from "./FakeRadio";
 import { createFakeBlePlxModule } from "./fakeBlePlxModule";
-import { IS_ANDROID } from "./nativeError";
 
 // ble-plx captures this object when it is first imported, so each test refills the same one.
 NativeModules.BlePlx = {};

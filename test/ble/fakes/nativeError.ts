@@ -1,6 +1,4 @@
-import { Platform } from "react-native";
-
-export const IS_ANDROID = Platform.OS === "android";
+import { IS_ANDROID } from "../../platform";
 
 export interface NativeErrorFields {
   errorCode: number;

@@ -36,17 +36,27 @@ describe.each(["fiveMinutes", "hour", "day"])("range %s of a full day", (range) 
   });
 });
 
-test.each(["fiveMinutes", "hour", "day"])("joins no columns across a gap in range %s", (range) => {
+// Each side of the gap spans several columns. In `day`, the gap lies inside one column.
+test.each([
+  ["fiveMinutes", 100],
+  ["hour", 100],
+  ["day", 1500],
+])("joins no columns across a gap in range %s", (range, frameCount) => {
   const recorder = createTestRecorder();
-  recorder.recordFrames(100);
+  recorder.recordFrames(frameCount);
   recorder.closeLink();
+  const gapTime = recorder.getNow() + 10_000;
   recorder.shiftClock(20_000);
-  recorder.recordFrames(100);
-  const gapTime = START_TIME + 110_000;
-  const spanningLines = splitAtGaps(getOutputSeries(getTrend(recorder, range)).columns).filter(
-    (columns) => columns.length > 1 && columns[0].start < gapTime && columns.at(-1).end > gapTime,
+  recorder.recordFrames(frameCount);
+  const lines = splitAtGaps(getOutputSeries(getTrend(recorder, range)).columns).filter(
+    (columns) => columns.length > 1,
   );
-  expect(spanningLines).toEqual([]);
+  expect(
+    lines.map((columns) => [columns[0].start < gapTime, columns.at(-1).end < gapTime]),
+  ).toEqual([
+    [true, true],
+    [false, false],
+  ]);
 });
 
 test("reports the time before and after a connection as gaps", () => {

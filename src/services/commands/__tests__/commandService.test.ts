@@ -7,18 +7,19 @@ import {
   SAC,
   SAPS,
 } from "../../../../test/createTestServices";
-import { createStatusFrame, overrideLink } from "../../../../test/linkHelpers";
+import { overrideLink } from "../../../../test/linkHelpers";
+import { createStatusFrame } from "../../../../test/sampleFrame";
 
 const FAN_OFF = { op: "fan", value: false };
 const ALARM_ON = { op: "alarm", value: true };
 
-async function createCommandBench({ ackMode = "ok", ...options } = {}) {
-  const bench = await createConnectedServices(options);
-  const { services, simulator, shownToasts } = bench;
+async function createCommandHarness({ ackMode = "ok", ...options } = {}) {
+  const harness = await createConnectedServices(options);
+  const { services, simulator, shownToasts } = harness;
   const { id } = services.connection.store.getState().device;
   simulator.setAckMode(id, ackMode);
   return {
-    ...bench,
+    ...harness,
     async sendCommand(command, elapsedMs = 0) {
       services.commands.sendCommand(command);
       await advanceTime(elapsedMs);
@@ -30,7 +31,7 @@ async function createCommandBench({ ackMode = "ok", ...options } = {}) {
 
 describe("writing", () => {
   test("writes in the event-loop turn of the tap", async () => {
-    const { services, getWrittenFrames } = await createCommandBench();
+    const { services, getWrittenFrames } = await createCommandHarness();
     services.controls.requestCommand({ op: "source", value: "GRID" });
     expect(getWrittenFrames()).toEqual([[128, 0x10, 0]]);
   });
@@ -39,13 +40,13 @@ describe("writing", () => {
     [AESB, [128, 0x11, 0]],
     [SAPS, [128, 0x15, 0]],
   ])("switches the power of $type off", async (device, expectedFrame) => {
-    const { sendCommand, getWrittenFrames } = await createCommandBench({ devices: [device] });
+    const { sendCommand, getWrittenFrames } = await createCommandHarness({ devices: [device] });
     await sendCommand({ op: "power", value: false });
     expect(getWrittenFrames()).toEqual([expectedFrame]);
   });
 
   test("writes no command that the unit does not report support for", async () => {
-    const { simulator, sendCommand, getWrittenFrames } = await createCommandBench({
+    const { simulator, sendCommand, getWrittenFrames } = await createCommandHarness({
       devices: [SAPS],
     });
     simulator.setCapabilities(SAPS.id, ["reset"]);
@@ -55,21 +56,21 @@ describe("writing", () => {
   });
 
   test("neither queues a second command nor resends the first", async () => {
-    const { sendCommand, getWrittenFrames } = await createCommandBench({ ackMode: "silent" });
+    const { sendCommand, getWrittenFrames } = await createCommandHarness({ ackMode: "silent" });
     await sendCommand(FAN_OFF);
     await sendCommand(ALARM_ON, 60_000);
     expect(getWrittenFrames()).toEqual([[128, 0x13, 0]]);
   });
 
   test("does not queue a command for the next link", async () => {
-    const { simulator, sendCommand, getWrittenFrames } = await createCommandBench();
+    const { simulator, sendCommand, getWrittenFrames } = await createCommandHarness();
     simulator.simulateLinkLoss(SAC.id);
     await sendCommand(FAN_OFF, 10_000);
     expect(getWrittenFrames()).toEqual([]);
   });
 
   test("writes nothing before the first valid frame of a new link", async () => {
-    const { simulator, sendCommand, getWrittenFrames } = await createCommandBench();
+    const { simulator, sendCommand, getWrittenFrames } = await createCommandHarness();
     simulator.setReadings(SAC.id, { batteryPct: 101 });
     simulator.simulateLinkLoss(SAC.id);
     await advanceTime(2000);
@@ -78,7 +79,7 @@ describe("writing", () => {
   });
 
   test("writes nothing on a read-only connection", async () => {
-    const { services, sendCommand, getWrittenFrames } = await createCommandBench();
+    const { services, sendCommand, getWrittenFrames } = await createCommandHarness();
     services.connection.connect(SAC, "readOnly");
     await advanceTime();
     await sendCommand(FAN_OFF);
@@ -86,13 +87,13 @@ describe("writing", () => {
   });
 
   test("blocks the Generator source with a hint while the generator is stopped", async () => {
-    const { sendCommand, getWrittenFrames, getOutcomes } = await createCommandBench();
+    const { sendCommand, getWrittenFrames, getOutcomes } = await createCommandHarness();
     await sendCommand({ op: "source", value: "GEN" });
     expect([getWrittenFrames(), getOutcomes()]).toEqual([[], ["generatorStopped"]]);
   });
 
   test("allows the Generator source once a frame shows the generator running", async () => {
-    const { sendCommand, getWrittenFrames } = await createCommandBench();
+    const { sendCommand, getWrittenFrames } = await createCommandHarness();
     await sendCommand({ op: "generator", value: true }, 5000);
     await sendCommand({ op: "source", value: "GEN" });
     expect(getWrittenFrames().at(-1)).toEqual([129, 0x10, 2]);
@@ -115,7 +116,7 @@ describe("seq", () => {
     [0, 129],
     [129, 130],
   ])("after a reconnect with lastAckSeq %i continues at %i", async (lastAckSeq, expectedSeq) => {
-    const { simulator, sendCommand, getWrittenFrames } = await createCommandBench();
+    const { simulator, sendCommand, getWrittenFrames } = await createCommandHarness();
     await sendCommand(FAN_OFF);
     simulator.simulateLinkLoss(SAC.id);
     simulator.setLastAckSeq(SAC.id, lastAckSeq);
@@ -132,7 +133,7 @@ describe("outcome", () => {
     ["rejected", FAN_OFF, { state: "rejected", isBusy: false }],
     ["busy", FAN_OFF, { state: "rejected", isBusy: true }],
   ])("of ack mode %s for %j is %j", async (ackMode, command, expectedOutcome) => {
-    const { sendCommand, getOutcomes } = await createCommandBench({ ackMode });
+    const { sendCommand, getOutcomes } = await createCommandHarness({ ackMode });
     await sendCommand(command, 10_000);
     expect(getOutcomes()).toEqual([expectedOutcome]);
   });
@@ -141,26 +142,30 @@ describe("outcome", () => {
     [2999, []],
     [3000, [{ state: "timeout" }]],
   ])("after %i ms of frames that repeat an old ack is %j", async (elapsedMs, expectedOutcomes) => {
-    const { sendCommand, getOutcomes } = await createCommandBench({ ackMode: "silent" });
+    const { sendCommand, getOutcomes } = await createCommandHarness({ ackMode: "silent" });
     await sendCommand(FAN_OFF, elapsedMs);
     expect(getOutcomes()).toEqual(expectedOutcomes);
   });
 
   test("is not taken from an invalid frame", async () => {
-    const { simulator, sendCommand, getOutcomes } = await createCommandBench({ ackMode: "silent" });
+    const { simulator, sendCommand, getOutcomes } = await createCommandHarness({
+      ackMode: "silent",
+    });
     await sendCommand(FAN_OFF);
     simulator.sendFrame(SAC.id, [...createStatusFrame(128), 0]);
     expect(getOutcomes()).toEqual([]);
   });
 
   test("is acked before the write resolves", async () => {
-    const { sendCommand, getOutcomes } = await createCommandBench({ latencies: { writeMs: 500 } });
+    const { sendCommand, getOutcomes } = await createCommandHarness({
+      latencies: { writeMs: 500 },
+    });
     await sendCommand(FAN_OFF);
     expect(getOutcomes()).toEqual([{ state: "acked", isApplied: true }]);
   });
 
   test("is left to the ack after a write error that is no security error", async () => {
-    const { simulator, sendCommand, getOutcomes } = await createCommandBench(
+    const { simulator, sendCommand, getOutcomes } = await createCommandHarness(
       overrideLink({ writeCommand: () => Promise.reject(new BleError("operationFailed")) }),
     );
     await sendCommand(FAN_OFF, 100);
@@ -169,7 +174,7 @@ describe("outcome", () => {
   });
 
   test("is insecure after a write's security error", async () => {
-    const { sendCommand, getOutcomes } = await createCommandBench(
+    const { sendCommand, getOutcomes } = await createCommandHarness(
       overrideLink({ writeCommand: () => Promise.reject(new BleError("pairingRequired")) }),
     );
     await sendCommand(FAN_OFF, 5000);
@@ -177,7 +182,7 @@ describe("outcome", () => {
   });
 
   test("stays a timeout after a late ack, while the status follows the frame", async () => {
-    const { services, simulator, sendCommand, getOutcomes } = await createCommandBench();
+    const { services, simulator, sendCommand, getOutcomes } = await createCommandHarness();
     simulator.setAckDelay(SAC.id, 3500);
     await sendCommand(FAN_OFF, 3500);
     expect(getOutcomes()).toEqual([{ state: "timeout" }]);
@@ -185,7 +190,9 @@ describe("outcome", () => {
   });
 
   test("of the next command is not taken from a late ack", async () => {
-    const { simulator, sendCommand, getOutcomes } = await createCommandBench({ ackMode: "silent" });
+    const { simulator, sendCommand, getOutcomes } = await createCommandHarness({
+      ackMode: "silent",
+    });
     await sendCommand(FAN_OFF, 3000);
     await sendCommand(ALARM_ON);
     simulator.sendFrame(SAC.id, createStatusFrame(128));
@@ -196,21 +203,23 @@ describe("outcome", () => {
     [299, []],
     [300, [{ state: "unknown" }]],
   ])("%i ms after a link loss is %j", async (elapsedMs, expectedOutcomes) => {
-    const { simulator, sendCommand, getOutcomes } = await createCommandBench();
+    const { simulator, sendCommand, getOutcomes } = await createCommandHarness();
     simulator.setWriteMode(SAC.id, "dropLink");
     await sendCommand(FAN_OFF, elapsedMs);
     expect(getOutcomes()).toEqual(expectedOutcomes);
   });
 
   test("is unknown when the user leaves first", async () => {
-    const { services, sendCommand, getOutcomes } = await createCommandBench({ ackMode: "silent" });
+    const { services, sendCommand, getOutcomes } = await createCommandHarness({
+      ackMode: "silent",
+    });
     await sendCommand(FAN_OFF);
     services.connection.disconnect();
     expect(getOutcomes()).toEqual([{ state: "unknown" }]);
   });
 
   test("is acked for every command at 50 frames a second", async () => {
-    const { simulator, sendCommand, getOutcomes } = await createCommandBench();
+    const { simulator, sendCommand, getOutcomes } = await createCommandHarness();
     simulator.setAckDelay(SAC.id, 50);
     setInterval(() => simulator.sendStatusFrame(SAC.id), 20);
     // 300 commands also take the seq through a whole cycle.
@@ -225,7 +234,7 @@ test.each([
   ["drops", "stalled", false],
   ["keeps", "normal", true],
 ])("%s the link at the timeout of a %s write", async (_, writeMode, isConnected) => {
-  const { simulator, sendCommand } = await createCommandBench({ ackMode: "silent" });
+  const { simulator, sendCommand } = await createCommandHarness({ ackMode: "silent" });
   simulator.setWriteMode(SAC.id, writeMode);
   await sendCommand(FAN_OFF, 3000);
   expect(simulator.isConnected(SAC.id)).toBe(isConnected);

@@ -2,13 +2,13 @@ import { advanceTime, createConnectedServices, SAC } from "../../../../test/crea
 
 const SHUTDOWN = { op: "shutdown" };
 
-async function createControlBench() {
-  const bench = await createConnectedServices();
+async function createControlHarness() {
+  const harness = await createConnectedServices();
   return {
-    ...bench,
-    controls: bench.services.controls,
-    getConfirmation: () => bench.services.controls.store.getState().confirmation,
-    getWrittenFrames: () => bench.simulator.getWrittenFrames(SAC.id),
+    ...harness,
+    controls: harness.services.controls,
+    getConfirmation: () => harness.services.controls.store.getState().confirmation,
+    getWrittenFrames: () => harness.simulator.getWrittenFrames(SAC.id),
   };
 }
 
@@ -17,7 +17,7 @@ test.each([
   [SHUTDOWN, "shutdown"],
   [{ op: "inverter", value: false }, "inverterSupplying"],
 ])("asks before it writes %j", async (command, reason) => {
-  const { controls, getConfirmation, getWrittenFrames } = await createControlBench();
+  const { controls, getConfirmation, getWrittenFrames } = await createControlHarness();
   controls.requestCommand(command);
   expect([getConfirmation(), getWrittenFrames()]).toEqual([
     { command, reason, step: "confirm" },
@@ -26,7 +26,7 @@ test.each([
 });
 
 test("writes once when Confirm is tapped again after the outcome", async () => {
-  const { controls, getWrittenFrames } = await createControlBench();
+  const { controls, getWrittenFrames } = await createControlHarness();
   controls.requestCommand({ op: "inverter", value: false });
   controls.confirmCommand();
   await advanceTime();
@@ -35,7 +35,7 @@ test("writes once when Confirm is tapped again after the outcome", async () => {
 });
 
 test("stops the generator on a stale link after a confirmation", async () => {
-  const { controls, simulator, getConfirmation, getWrittenFrames } = await createControlBench();
+  const { controls, simulator, getConfirmation, getWrittenFrames } = await createControlHarness();
   simulator.setFrameStreaming(SAC.id, false);
   await advanceTime(5000);
   controls.requestCommand({ op: "generator", value: false });
@@ -45,7 +45,7 @@ test("stops the generator on a stale link after a confirmation", async () => {
 });
 
 test("asks nothing while a command is pending", async () => {
-  const { controls, getConfirmation } = await createControlBench();
+  const { controls, getConfirmation } = await createControlHarness();
   controls.requestCommand({ op: "fan", value: false });
   controls.requestCommand(SHUTDOWN);
   expect(getConfirmation()).toBeNull();
@@ -57,7 +57,7 @@ test.each([
   [["completeShutdownHold", "confirmCommand"], []],
   [["confirmCommand", "cancelConfirmation", "completeShutdownHold"], []],
 ])("after a shutdown request and %j writes %j", async (methodNames, expectedFrames) => {
-  const { controls, getWrittenFrames } = await createControlBench();
+  const { controls, getWrittenFrames } = await createControlHarness();
   controls.requestCommand(SHUTDOWN);
   for (const methodName of methodNames) controls[methodName]();
   expect(getWrittenFrames()).toEqual(expectedFrames);
@@ -68,12 +68,12 @@ test.each([
   ["a new connection", ({ services }) => services.connection.connect(SAC)],
   ["the background", ({ simulator }) => simulator.setForeground(false)],
 ])("ignores a hold that %s has interrupted", async (_, interruptHold) => {
-  const bench = await createControlBench();
-  bench.controls.requestCommand(SHUTDOWN);
-  bench.controls.confirmCommand();
-  interruptHold(bench);
+  const harness = await createControlHarness();
+  harness.controls.requestCommand(SHUTDOWN);
+  harness.controls.confirmCommand();
+  interruptHold(harness);
   await advanceTime(2000);
-  bench.simulator.setForeground(true);
-  bench.controls.completeShutdownHold();
-  expect(bench.getWrittenFrames()).toEqual([]);
+  harness.simulator.setForeground(true);
+  harness.controls.completeShutdownHold();
+  expect(harness.getWrittenFrames()).toEqual([]);
 });

@@ -1,11 +1,11 @@
 import { advanceTime, createConnectedServices, SAC } from "../../../../test/createTestServices";
 
 /** Connects, then loses the link to a unit that refuses every attempt. */
-async function createLostLinkBench() {
-  const bench = await createConnectedServices();
-  bench.simulator.setConnectionAllowed(SAC.id, false);
-  bench.simulator.simulateLinkLoss(SAC.id);
-  return bench;
+async function createLostLinkHarness() {
+  const harness = await createConnectedServices();
+  harness.simulator.setConnectionAllowed(SAC.id, false);
+  harness.simulator.simulateLinkLoss(SAC.id);
+  return harness;
 }
 
 const getConnection = (services) => services.connection.store.getState();
@@ -21,7 +21,7 @@ describe("backoff", () => {
     [7000, 3, "disconnected"],
     [60_000, 3, "disconnected"],
   ])("%i ms after a loss has retried %i times and is %s", async (elapsedMs, retryCount, state) => {
-    const { services, simulator } = await createLostLinkBench();
+    const { services, simulator } = await createLostLinkHarness();
     await advanceTime(elapsedMs);
     expect([getRetryCount(simulator), getConnection(services).state]).toEqual([retryCount, state]);
   });
@@ -34,7 +34,7 @@ describe("backoff", () => {
   });
 
   test("connects at once on Reconnect", async () => {
-    const { services, simulator } = await createLostLinkBench();
+    const { services, simulator } = await createLostLinkHarness();
     await advanceTime(7000);
     simulator.setConnectionAllowed(SAC.id, true);
     services.connection.reconnect();
@@ -43,7 +43,7 @@ describe("backoff", () => {
   });
 
   test("stops when the user leaves", async () => {
-    const { services, simulator } = await createLostLinkBench();
+    const { services, simulator } = await createLostLinkHarness();
     services.connection.disconnect();
     await advanceTime(10_000);
     expect(getRetryCount(simulator)).toBe(0);
@@ -72,7 +72,7 @@ describe("background", () => {
   });
 
   test("makes no attempt", async () => {
-    const { simulator } = await createLostLinkBench();
+    const { simulator } = await createLostLinkHarness();
     simulator.setForeground(false);
     await advanceTime(60_000);
     expect(getRetryCount(simulator)).toBe(0);
@@ -82,7 +82,7 @@ describe("background", () => {
     ["during the backoff", 0],
     ["after the last attempt", 7000],
   ])("entered %s reconnects at once on return", async (_, elapsedMs) => {
-    const { services, simulator } = await createLostLinkBench();
+    const { services, simulator } = await createLostLinkHarness();
     await advanceTime(elapsedMs);
     simulator.setForeground(false);
     simulator.setConnectionAllowed(SAC.id, true);

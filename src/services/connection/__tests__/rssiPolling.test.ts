@@ -28,11 +28,11 @@ test.each([
   [0, "after Disconnect", ({ services }) => services.connection.disconnect()],
 ])("polls %i times at 3 s %s", async (expectedCount, _, changeState) => {
   const readRssi = jest.fn(async () => -60);
-  const bench = await createConnectedServices(overrideLink({ readRssi }));
-  bench.simulator.setAckMode(SAC.id, "silent");
+  const harness = await createConnectedServices(overrideLink({ readRssi }));
+  harness.simulator.setAckMode(SAC.id, "silent");
   await advanceTime(1000);
   readRssi.mockClear();
-  changeState(bench);
+  changeState(harness);
   await advanceTime(2000);
   expect(readRssi).toHaveBeenCalledTimes(expectedCount);
 });

@@ -16,8 +16,8 @@ test.each([
     ({ services }) => services.settings.updateSettings({ keepScreenOn: false }),
   ],
 ])("with keepScreenOn holds the lock: %p %s", async (isAwake, _, changeState) => {
-  const bench = await createConnectedServices();
-  await bench.services.settings.updateSettings({ keepScreenOn: true });
-  await changeState(bench);
-  expect(bench.simulator.isScreenAwake()).toBe(isAwake);
+  const harness = await createConnectedServices();
+  await harness.services.settings.updateSettings({ keepScreenOn: true });
+  await changeState(harness);
+  expect(harness.simulator.isScreenAwake()).toBe(isAwake);
 });

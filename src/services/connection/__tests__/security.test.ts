@@ -17,14 +17,14 @@ describe.each([
   ["iOS", "bluetooth", false],
 ])("on %s (%s) with isStatusReadable %p", (_, permissionKind, isStatusReadable) => {
   async function connectWithPairingState(pairingState, isSecure = true) {
-    const bench = await createTestServices({ permissionKind });
-    await bench.services.access.requestAccess();
+    const harness = await createTestServices({ permissionKind });
+    await harness.services.access.requestAccess();
     await advanceTime();
-    bench.simulator.setStatusReadable(SAC.id, isStatusReadable);
-    bench.simulator.setPairingState(SAC.id, pairingState);
-    bench.simulator.setLinkSecurity(SAC.id, isSecure);
-    await bench.connectDevice();
-    return bench;
+    harness.simulator.setStatusReadable(SAC.id, isStatusReadable);
+    harness.simulator.setPairingState(SAC.id, pairingState);
+    harness.simulator.setLinkSecurity(SAC.id, isSecure);
+    await harness.connectDevice();
+    return harness;
   }
 
   test("verifies a paired link", async () => {

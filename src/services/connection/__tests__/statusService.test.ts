@@ -4,12 +4,12 @@ import {
   createConnectedServices,
   SAC,
 } from "../../../../test/createTestServices";
-import { createStatusFrame } from "../../../../test/linkHelpers";
+import { createStatusFrame } from "../../../../test/sampleFrame";
 
-async function createSilentBench(options) {
-  const bench = await createConnectedServices(options);
-  bench.simulator.setFrameStreaming(SAC.id, false);
-  return { ...bench, getStatusState: bench.services.status.store.getState };
+async function createSilentHarness(options) {
+  const harness = await createConnectedServices(options);
+  harness.simulator.setFrameStreaming(SAC.id, false);
+  return { ...harness, getStatusState: harness.services.status.store.getState };
 }
 
 test.each([
@@ -18,13 +18,13 @@ test.each([
   [4999, 4, false],
   [5000, 5, true],
 ])("%i ms after a frame has age %i and isStale %p", async (elapsedMs, ageSeconds, isStale) => {
-  const { getStatusState } = await createSilentBench();
+  const { getStatusState } = await createSilentHarness();
   await advanceTime(elapsedMs);
   expect(getStatusState()).toMatchObject({ ageSeconds, isStale });
 });
 
 test("is fresh again after a valid frame", async () => {
-  const { simulator, getStatusState } = await createSilentBench();
+  const { simulator, getStatusState } = await createSilentHarness();
   await advanceTime(5000);
   simulator.sendStatusFrame(SAC.id);
   expect(getStatusState()).toMatchObject({ ageSeconds: 0, isStale: false });
@@ -36,7 +36,7 @@ test.each([
   ["battery", createStatusFrame().with(7, 101)],
   ["source", createStatusFrame().with(8, 4)],
 ])("changes nothing for a frame with an invalid %s", async (_, bytes) => {
-  const { simulator, getStatusState } = await createSilentBench();
+  const { simulator, getStatusState } = await createSilentHarness();
   await advanceTime(5000);
   const expectedState = getStatusState();
   simulator.sendFrame(SAC.id, bytes);
@@ -44,14 +44,14 @@ test.each([
 });
 
 test("becomes stale although the wall clock was set back", async () => {
-  const { getStatusState } = await createSilentBench();
+  const { getStatusState } = await createSilentHarness();
   jest.setSystemTime(Date.now() - 3_600_000);
   await advanceTime(5000);
   expect(getStatusState().isStale).toBe(true);
 });
 
 test("is stale at once after a sleep that stopped the monotonic clock", async () => {
-  const { simulator, getStatusState } = await createSilentBench();
+  const { simulator, getStatusState } = await createSilentHarness();
   simulator.setForeground(false);
   jest.setSystemTime(Date.now() + 60_000);
   simulator.setForeground(true);
@@ -59,7 +59,7 @@ test("is stale at once after a sleep that stopped the monotonic clock", async ()
 });
 
 test("keeps the last reading after the link is lost", async () => {
-  const { simulator, getStatusState } = await createSilentBench();
+  const { simulator, getStatusState } = await createSilentHarness();
   simulator.setConnectionAllowed(SAC.id, false);
   simulator.simulateLinkLoss(SAC.id);
   await advanceTime(20_000);
@@ -67,7 +67,7 @@ test("keeps the last reading after the link is lost", async () => {
 });
 
 test("holds no reading of the previous unit", async () => {
-  const { services, getStatusState } = await createSilentBench({ devices: [SAC, AESB] });
+  const { services, getStatusState } = await createSilentHarness({ devices: [SAC, AESB] });
   services.connection.connect(AESB);
   expect(getStatusState().status).toBeNull();
 });

@@ -7,7 +7,7 @@ import {
 
 const getRememberedIds = ({ devices }) => [...devices.store.getState().remembered.keys()];
 
-test("does not star a unit for connecting to it", async () => {
+test("does not remember a unit for connecting to it", async () => {
   const { services } = await createConnectedServices();
   expect(getRememberedIds(services)).toEqual([]);
 });
@@ -16,7 +16,7 @@ test.each([
   [["Shop unit"], "Shop unit"],
   [["Shop unit", null], null],
 ])(
-  "after renames %j stars the unit with nickname %p across a relaunch",
+  "after renames %j remembers the unit with nickname %p across a relaunch",
   async (nicknames, nickname) => {
     const { services, relaunchApp } = await createTestServices();
     for (const name of nicknames) await services.devices.renameDevice(SAC, name);
@@ -25,13 +25,13 @@ test.each([
   },
 );
 
-test("does not star a unit for an empty nickname", async () => {
+test("does not remember a unit for an empty nickname", async () => {
   const { services } = await createTestServices();
   await services.devices.renameDevice(SAC, null);
   expect(getRememberedIds(services)).toEqual([]);
 });
 
-test("keeps the nickname when a starred unit is remembered again", async () => {
+test("keeps the nickname when a unit is remembered a second time", async () => {
   const { devices } = (await createTestServices()).services;
   await devices.renameDevice(SAC, "Shop unit");
   await devices.rememberDevice(SAC);

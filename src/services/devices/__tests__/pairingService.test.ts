@@ -10,21 +10,21 @@ const SAC_ALIAS = "busbar.pairing.C4_3a_7F_3a_51_3a_00_3a_4F_3a_2A";
 const getAliases = (simulator) => [...simulator.secureValues.keys()];
 const getRecord = ({ devices }) => devices.store.getState().remembered.get(SAC.id);
 
-/** Stars the SAC during a verified connection. */
-async function createPairedBench() {
-  const bench = await createConnectedServices();
-  await bench.services.devices.rememberDevice(SAC);
+/** Remembers the SAC during a verified connection. */
+async function createPairedHarness() {
+  const harness = await createConnectedServices();
+  await harness.services.devices.rememberDevice(SAC);
   await advanceTime();
-  return bench;
+  return harness;
 }
 
-test("writes no record for a unit without a star", async () => {
+test("writes no record for a unit that is not remembered", async () => {
   const { simulator } = await createConnectedServices();
   expect(getAliases(simulator)).toEqual([]);
 });
 
-test("writes the record on starring during a verified connection", async () => {
-  const { services, simulator } = await createPairedBench();
+test("writes the record on remembering a unit during a verified connection", async () => {
+  const { services, simulator } = await createPairedHarness();
   expect([getAliases(simulator), getRecord(services).pairingKeyRef]).toEqual([
     [SAC_ALIAS],
     SAC_ALIAS,
@@ -35,7 +35,7 @@ test.each([
   [true, [SAC_ALIAS]],
   [false, []],
 ])(
-  "on connecting to a starred unit with isSecure %p writes %j",
+  "on connecting to a remembered unit with isSecure %p writes %j",
   async (isSecure, expectedAliases) => {
     const { services, simulator, connectDevice } = await createTestServices();
     await services.devices.rememberDevice(SAC);
@@ -51,7 +51,7 @@ test.each([
 ])(
   "on a connection under the name %p stores the name %p and the time",
   async (name, advertisedName) => {
-    const { services, connectDevice } = await createPairedBench();
+    const { services, connectDevice } = await createPairedHarness();
     jest.setSystemTime(5000);
     await connectDevice({ ...SAC, advertisedName: name });
     expect(getRecord(services)).toMatchObject({ advertisedName, lastConnected: 5000 });
@@ -59,7 +59,7 @@ test.each([
 );
 
 test.each(["forgetDevice", "forgetAllDevices"])("deletes the record on %s", async (methodName) => {
-  const { services, simulator } = await createPairedBench();
+  const { services, simulator } = await createPairedHarness();
   await services.devices[methodName](SAC.id);
   await advanceTime();
   expect(getAliases(simulator)).toEqual([]);
@@ -85,12 +85,12 @@ test("tells the user when the record cannot be written", async () => {
 });
 
 test.each([
-  ["a paired unit", createPairedBench, SAC.id],
+  ["a paired unit", createPairedHarness, SAC.id],
   ["a unit that was never paired", createTestServices, null],
 ])(
   "after a security failure of %s keeps controls disabled and names %p",
-  async (_, createBench, expectedId) => {
-    const { services, simulator, connectDevice } = await createBench();
+  async (_, createHarness, expectedId) => {
+    const { services, simulator, connectDevice } = await createHarness();
     simulator.setLinkSecurity(SAC.id, false);
     await connectDevice();
     expect(services.pairing.store.getState().lostPairingDeviceId).toBe(expectedId);
@@ -99,7 +99,7 @@ test.each([
 );
 
 test("clears the lost pairing on a verified link", async () => {
-  const { services, simulator, connectDevice } = await createPairedBench();
+  const { services, simulator, connectDevice } = await createPairedHarness();
   simulator.setLinkSecurity(SAC.id, false);
   await advanceTime();
   simulator.setLinkSecurity(SAC.id, true);

@@ -1,11 +1,11 @@
 import { advanceTime, createTestServices, SAC, SAPS } from "../../../../test/createTestServices";
 
-async function createDiscoveryBench() {
-  const bench = await createTestServices({ devices: [] });
-  const { discovery, scan, devices } = bench.services;
+async function createDiscoveryHarness() {
+  const harness = await createTestServices({ devices: [] });
+  const { discovery, scan, devices } = harness.services;
   scan.observeDevices();
   return {
-    ...bench,
+    ...harness,
     discovery,
     getOrderedIds: () => discovery.store.getState().orderedIds,
     rememberId: (id) => devices.rememberDevice({ ...SAC, id }),
@@ -13,7 +13,7 @@ async function createDiscoveryBench() {
     async sendSignals(rssiById, elapsedMs = 250) {
       const entries = Object.entries(rssiById);
       for (const [id, rssi] of [...entries, ...entries, ...entries]) {
-        bench.simulator.sendAdvertisement({
+        harness.simulator.sendAdvertisement({
           id,
           rssi,
           manufacturerData: Uint8Array.of(0x01, 0x00),
@@ -25,7 +25,7 @@ async function createDiscoveryBench() {
 }
 
 test("lists only units with the vendor service and a known type byte", async () => {
-  const { simulator, addDevice, getOrderedIds } = await createDiscoveryBench();
+  const { simulator, addDevice, getOrderedIds } = await createDiscoveryHarness();
   simulator.addDevice({
     id: "A",
     name: "Headset",
@@ -41,19 +41,19 @@ test("lists only units with the vendor service and a known type byte", async () 
 });
 
 test("publishes the first row without delay", async () => {
-  const { sendSignals, getOrderedIds } = await createDiscoveryBench();
+  const { sendSignals, getOrderedIds } = await createDiscoveryHarness();
   await sendSignals({ A: -60 }, 0);
   expect(getOrderedIds()).toEqual(["A"]);
 });
 
 test("publishes a later row within 250 ms", async () => {
-  const { sendSignals, getOrderedIds } = await createDiscoveryBench();
+  const { sendSignals, getOrderedIds } = await createDiscoveryHarness();
   await sendSignals({ A: -60, B: -70 }, 250);
   expect(getOrderedIds()).toEqual(["A", "B"]);
 });
 
 test("publishes 4 updates a second for 200 units that advertise 10 times a second", async () => {
-  const { discovery, sendSignals } = await createDiscoveryBench();
+  const { discovery, sendSignals } = await createDiscoveryHarness();
   const rssiById = Object.fromEntries(
     Array.from({ length: 200 }, (_, index) => [`U${index}`, -60]),
   );
@@ -65,14 +65,14 @@ test("publishes 4 updates a second for 200 units that advertise 10 times a secon
 });
 
 test("sorts remembered units first, and each group by signal", async () => {
-  const { sendSignals, rememberId, getOrderedIds } = await createDiscoveryBench();
+  const { sendSignals, rememberId, getOrderedIds } = await createDiscoveryHarness();
   await Promise.all([rememberId("C"), rememberId("D")]);
   await sendSignals({ A: -70, B: -40, C: -90, D: -80 });
   expect(getOrderedIds()).toEqual(["D", "C", "B", "A"]);
 });
 
 test("sorts at most once a second", async () => {
-  const { sendSignals, getOrderedIds } = await createDiscoveryBench();
+  const { sendSignals, getOrderedIds } = await createDiscoveryHarness();
   await sendSignals({ A: -70, B: -60 });
   await sendSignals({ A: -50 }, 999);
   expect(getOrderedIds()).toEqual(["B", "A"]);
@@ -81,7 +81,7 @@ test("sorts at most once a second", async () => {
 });
 
 test("keeps the order array while the order is unchanged", async () => {
-  const { sendSignals, getOrderedIds } = await createDiscoveryBench();
+  const { sendSignals, getOrderedIds } = await createDiscoveryHarness();
   await sendSignals({ A: -60, B: -70 });
   const expectedIds = getOrderedIds();
   await sendSignals({ A: -62, B: -68 }, 2000);
@@ -89,7 +89,7 @@ test("keeps the order array while the order is unchanged", async () => {
 });
 
 test("moves no row until the finger leaves the list", async () => {
-  const { discovery, sendSignals, getOrderedIds } = await createDiscoveryBench();
+  const { discovery, sendSignals, getOrderedIds } = await createDiscoveryHarness();
   await sendSignals({ A: -60, B: -70 });
   discovery.setListTouched(true);
   await sendSignals({ B: -50, C: -40 }, 3000);
@@ -100,7 +100,7 @@ test("moves no row until the finger leaves the list", async () => {
 });
 
 test("keeps a row and its age after the scan has ended", async () => {
-  const { discovery, sendSignals } = await createDiscoveryBench();
+  const { discovery, sendSignals } = await createDiscoveryHarness();
   await sendSignals({ A: -60 }, 60_000);
   const { devices, updatedAt } = discovery.store.getState();
   expect(updatedAt - devices.get("A").lastSeen).toBe(60_000);
@@ -112,7 +112,7 @@ test.each([
 ])(
   "%s a grey row that a whole scan missed when isTouched is %p",
   async (_, isTouched, expectedIds) => {
-    const { services, discovery, sendSignals, getOrderedIds } = await createDiscoveryBench();
+    const { services, discovery, sendSignals, getOrderedIds } = await createDiscoveryHarness();
     await sendSignals({ A: -60 }, 20_000);
     discovery.setListTouched(isTouched);
     services.scan.refreshScan();
@@ -125,7 +125,7 @@ test.each([
 );
 
 test("drops the weakest unremembered units beyond 500", async () => {
-  const { sendSignals, rememberId, getOrderedIds } = await createDiscoveryBench();
+  const { sendSignals, rememberId, getOrderedIds } = await createDiscoveryHarness();
   const strongIds = Array.from({ length: 499 }, (_, index) => `U${index}`);
   await rememberId("remembered");
   await sendSignals({

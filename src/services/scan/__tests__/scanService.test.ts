@@ -1,11 +1,11 @@
 import { AESB, advanceTime, createTestServices, SAC } from "../../../../test/createTestServices";
 
-async function createScanBench(options) {
-  const bench = await createTestServices(options);
-  const { scan } = bench.services;
+async function createScanHarness(options) {
+  const harness = await createTestServices(options);
+  const { scan } = harness.services;
   const stopObserving = scan.observeDevices();
   await advanceTime();
-  return { ...bench, scan, stopObserving };
+  return { ...harness, scan, stopObserving };
 }
 
 test.each([
@@ -13,14 +13,14 @@ test.each([
   [10_000, 0, { isScanning: false, hasCompletedScan: true, endedAt: 10_000 }],
 ])("%i ms after entry runs %i scans", async (elapsedMs, expectedCount, expectedState) => {
   jest.setSystemTime(0);
-  const { scan, simulator } = await createScanBench();
+  const { scan, simulator } = await createScanHarness();
   await advanceTime(elapsedMs);
   expect(simulator.getActiveScanCount()).toBe(expectedCount);
   expect(scan.store.getState()).toMatchObject(expectedState);
 });
 
 test("extends a running scan on refresh", async () => {
-  const { scan, simulator } = await createScanBench();
+  const { scan, simulator } = await createScanHarness();
   await advanceTime(8000);
   scan.refreshScan();
   await advanceTime(9999);
@@ -28,7 +28,7 @@ test("extends a running scan on refresh", async () => {
 });
 
 test("finds a new unit on a refresh after the scan has ended", async () => {
-  const { services, scan, addDevice } = await createScanBench();
+  const { services, scan, addDevice } = await createScanHarness();
   await advanceTime(10_000);
   addDevice(AESB);
   scan.refreshScan();
@@ -55,11 +55,11 @@ describe.each([
   ["a hidden list", ({ stopObserving }) => stopObserving(), ({ scan }) => scan.observeDevices()],
 ])("%s", (_, blockScan, unblockScan) => {
   test("stops the scan at once, also after a refresh", async () => {
-    const bench = await createScanBench();
-    blockScan(bench);
-    bench.scan.refreshScan();
-    expect(bench.simulator.getActiveScanCount()).toBe(0);
-    expect(bench.scan.store.getState()).toMatchObject({
+    const harness = await createScanHarness();
+    blockScan(harness);
+    harness.scan.refreshScan();
+    expect(harness.simulator.getActiveScanCount()).toBe(0);
+    expect(harness.scan.store.getState()).toMatchObject({
       isScanning: false,
       hasCompletedScan: false,
       error: null,
@@ -67,10 +67,10 @@ describe.each([
   });
 
   test("starts a new scan when it ends", async () => {
-    const bench = await createScanBench();
-    blockScan(bench);
-    unblockScan(bench);
-    expect(bench.simulator.getActiveScanCount()).toBe(1);
+    const harness = await createScanHarness();
+    blockScan(harness);
+    unblockScan(harness);
+    expect(harness.simulator.getActiveScanCount()).toBe(1);
   });
 });
 
@@ -95,7 +95,7 @@ test.each([
   [{ isLocationOn: false }, "locationOff"],
   [{ isScanFailing: true }, "scanFailed"],
 ])("with %j reports %s and no completed scan", async (options, error) => {
-  const { scan } = await createScanBench(options);
+  const { scan } = await createScanHarness(options);
   await advanceTime(10_000);
   expect(scan.store.getState()).toMatchObject({
     error,
@@ -105,7 +105,7 @@ test.each([
 });
 
 test("scans on return from the Location settings", async () => {
-  const { scan, simulator } = await createScanBench({ isLocationOn: false });
+  const { scan, simulator } = await createScanHarness({ isLocationOn: false });
   simulator.setForeground(false);
   simulator.setLocationEnabled(true);
   simulator.setForeground(true);

@@ -48,13 +48,32 @@ test("records the fault and only the reported readings of each unit", async () =
   });
 });
 
-test("connects once to each unit, writes nothing and leaves no link", async () => {
-  const { simulator, readAllUnits, getAttemptCounts, getProgress } = await createSite();
+test("connects once to each unit", async () => {
+  const { readAllUnits, getAttemptCounts } = await createSite();
   await readAllUnits(20_000);
 
   expect(getAttemptCounts()).toEqual([1, 1, 1]);
+});
+
+test("writes to no unit", async () => {
+  const { simulator, readAllUnits } = await createSite();
+  await readAllUnits(20_000);
+
   expect(DEVICES.flatMap(({ id }) => simulator.getWrittenFrames(id))).toEqual([]);
-  expect([simulator.getOpenLinkCount(), getProgress()]).toEqual([0, null]);
+});
+
+test("leaves no link open after the last unit", async () => {
+  const { simulator, readAllUnits } = await createSite();
+  await readAllUnits(20_000);
+
+  expect(simulator.getOpenLinkCount()).toBe(0);
+});
+
+test("clears the progress after the last unit", async () => {
+  const { readAllUnits, getProgress } = await createSite();
+  await readAllUnits(20_000);
+
+  expect(getProgress()).toBeNull();
 });
 
 test("refuses a command at the moment when a unit is ready", async () => {
@@ -115,14 +134,21 @@ test("continues with the next unit after a skip", async () => {
   expect(simulator.getOpenLinkCount()).toBe(0);
 });
 
-test("keeps the finished results and ends the attempt on cancel", async () => {
-  const { simulator, siteRead, readAllUnits, getOutcomes } = await createSite();
+test("ends the connect attempt on cancel", async () => {
+  const { simulator, siteRead, readAllUnits } = await createSite();
   await readAllUnits(1500);
   siteRead.cancelReading();
   await advanceTime();
-  expect(simulator.getPendingConnectCount()).toBe(0);
 
+  expect(simulator.getPendingConnectCount()).toBe(0);
+});
+
+test("keeps only the finished results on cancel", async () => {
+  const { siteRead, readAllUnits, getOutcomes } = await createSite();
+  await readAllUnits(1500);
+  siteRead.cancelReading();
   await advanceTime(5000);
+
   expect(getOutcomes()).toEqual(["read", null, null]);
 });
 

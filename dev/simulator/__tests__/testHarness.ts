@@ -6,7 +6,7 @@ export const SAMPLE_FRAME = [1, 0xf6, 8, 0xf1, 8, 0x9c, 1, 0x57, 1, 5, 0, 0, 0, 
 export const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
 
 /** Returns a simulator with one unit, and functions that use its transport as the app would. */
-export function createTestBench({ typeByte = 0x01, ...options } = {}) {
+export function createTestHarness({ typeByte = 0x01, ...options } = {}) {
   const { simulator, adapters } = createSimulator(options);
   simulator.addDevice({ id: DEVICE_ID, name: "Unit", manufacturerData: [typeByte, 0], rssi: -60 });
   const onLinkLoss = jest.fn();
