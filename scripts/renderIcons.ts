@@ -1,8 +1,8 @@
-/** Renders every PNG in assets/ from assets/mark.svg, with the `chromium` on PATH. */
-import { execFileSync } from "node:child_process";
+/** Renders every PNG in assets/ from assets/mark.svg. */
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { chromium } from "@playwright/test";
+import { getChromiumPath } from "../e2e/chromium";
 
 const ASSETS_DIRECTORY = join(__dirname, "../assets");
 const BACKGROUND_STYLE = "background: #0F1114";
@@ -38,8 +38,7 @@ const VARIANTS: IconVariant[] = [
 
 async function renderIcons(): Promise<void> {
   const mark = readFileSync(join(ASSETS_DIRECTORY, "mark.svg"), "utf8");
-  const executablePath = execFileSync("which", ["chromium"], { encoding: "utf8" }).trim();
-  const browser = await chromium.launch({ executablePath });
+  const browser = await chromium.launch({ executablePath: getChromiumPath() });
   try {
     for (const { fileName, sizePx, markScale, style } of VARIANTS) {
       const page = await browser.newPage({ viewport: { width: sizePx, height: sizePx } });

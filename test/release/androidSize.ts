@@ -22,7 +22,9 @@ export function getEmbeddedAndroidFonts(androidDirectory: string) {
 export function measureAndroidSize(exportDirectory = exportBundle("android")) {
   const metadata = JSON.parse(readFileSync(join(exportDirectory, "metadata.json"), "utf8"));
   const { bundle, assets } = metadata.fileMetadata.android;
-  const assetPaths = new Set<string>(assets.map(({ path }) => join(exportDirectory, path)));
+  const assetPaths = new Set<string>(
+    assets.map(({ path }: { path: string }) => join(exportDirectory, path)),
+  );
 
   const bytecodeBytes = sumFileSizes([join(exportDirectory, bundle)]);
   const assetBytes = sumFileSizes([...assetPaths]);

@@ -58,10 +58,22 @@ export function runAutolinking(
   );
 }
 
+interface GradleProject {
+  sourceDir: string;
+}
+
 /** Returns the Gradle project directory of every library that the Android build links. */
 export function getAndroidLibraryDirectories(): string[] {
-  const { modules } = runAutolinking("resolve", "android");
-  const { dependencies } = runAutolinking("react-native-config", "android");
+  const { modules }: { modules: { projects?: GradleProject[] }[] } = runAutolinking(
+    "resolve",
+    "android",
+  );
+  const {
+    dependencies,
+  }: { dependencies: Record<string, { platforms: { android: GradleProject } }> } = runAutolinking(
+    "react-native-config",
+    "android",
+  );
   const projects = [
     ...modules.flatMap((module) => module.projects ?? []),
     ...Object.values(dependencies).map((dependency) => dependency.platforms.android),
