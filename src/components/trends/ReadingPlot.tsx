@@ -12,7 +12,13 @@ import type { TrendSeries } from "@/domain/history/trend";
 import { convertTemperature } from "@/domain/settings";
 import type { ReadingName } from "@/domain/status";
 import { useLocale } from "@/i18n/LocaleProvider";
-import { createSeriesPaths, getValueBounds, layOutIntervals, type Scale } from "./chartGeometry";
+import {
+  createBandPath,
+  createSeriesPaths,
+  getValueBounds,
+  layOutIntervals,
+  type Scale,
+} from "./chartGeometry";
 
 export const READING_PLOT_HEIGHT = 84;
 /** Keeps the stroke of a value on a bound inside the drawing. */
@@ -57,9 +63,7 @@ export function ReadingPlot({ series, gaps, timeScale }: ReadingPlotProps): Reac
     baselineY,
   );
   const gridPath = ticks.map((tick) => `M0,${valueScale(tick)}H${plotWidth}`).join("");
-  const gapPath = layOutIntervals(gaps, timeScale)
-    .map(({ left, width }) => `M${left},0h${width}V${READING_PLOT_HEIGHT}H${left}Z`)
-    .join("");
+  const gapPath = createBandPath(layOutIntervals(gaps, timeScale), READING_PLOT_HEIGHT);
 
   return (
     <>

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import Svg, { Path } from "react-native-svg";
 import { AppText } from "@/design-system/AppText";
 import { Icon } from "@/design-system/Icon";
 import type { ColorName } from "@/design-system/palette";
@@ -15,7 +16,7 @@ import { useLocale } from "@/i18n/LocaleProvider";
 import { SOURCE_APPEARANCE } from "../common/appearance";
 import { joinCaption } from "../common/captions";
 import { ChartCard } from "./ChartCard";
-import { layOutIntervals, type Scale } from "./chartGeometry";
+import { createBandPath, layOutIntervals, type Scale } from "./chartGeometry";
 import { formatDuration } from "./formatDuration";
 
 const BAR_HEIGHT = 32;
@@ -23,30 +24,44 @@ const ICON_SIZE = 16;
 /** An upper estimate, in points at the default text size. */
 const CHARACTER_WIDTH = 8;
 
+/** One path for each source, because a day can have more than a hundred spans. */
 function SourceBar({ spans, timeScale }: { spans: SourceSpan[]; timeScale: Scale }): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const { t } = useLocale();
+  const extents = layOutIntervals(spans, timeScale);
 
   return (
     <View style={[styles.track, { width: timeScale.range()[1] }]}>
-      {layOutIntervals(spans, timeScale).map(({ interval: { source }, left, width }) => {
-        const label = t(`common.source.${source}`);
-        const { icon, fill } = SOURCE_APPEARANCE[source];
-        const hasLabel = width >= (label.length + 1) * CHARACTER_WIDTH;
-        return (
-          <View key={left} style={[styles.span, { left, width, backgroundColor: colors[fill] }]}>
-            {hasLabel ? (
-              // The legend repeats this label at the user's text size.
-              <AppText variant="segment" color="fillText" allowFontScaling={false}>
-                {label}
-              </AppText>
-            ) : (
-              width > ICON_SIZE + 2 && <Icon name={icon} size={ICON_SIZE} color="fillText" />
+      <Svg width="100%" height={BAR_HEIGHT}>
+        {POWER_SOURCES.map((source) => (
+          <Path
+            key={source}
+            d={createBandPath(
+              extents.filter(({ interval }) => interval.source === source),
+              BAR_HEIGHT,
             )}
-          </View>
-        );
-      })}
+            fill={colors[SOURCE_APPEARANCE[source].fill]}
+          />
+        ))}
+      </Svg>
+      {extents
+        .filter(({ width }) => width > ICON_SIZE + 2)
+        .map(({ interval: { source }, left, width }) => {
+          const label = t(`common.source.${source}`);
+          return (
+            <View key={left} style={[styles.span, { left, width }]}>
+              {width >= (label.length + 1) * CHARACTER_WIDTH ? (
+                // The legend repeats this label at the user's text size.
+                <AppText variant="segment" color="fillText" allowFontScaling={false}>
+                  {label}
+                </AppText>
+              ) : (
+                <Icon name={SOURCE_APPEARANCE[source].icon} size={ICON_SIZE} color="fillText" />
+              )}
+            </View>
+          );
+        })}
     </View>
   );
 }

@@ -109,3 +109,11 @@ export function layOutIntervals<Item extends Interval>(
   }
   return extents;
 }
+
+/** Returns one full-height rectangle for each of `extents`. */
+export function createBandPath(
+  extents: readonly { left: number; width: number }[],
+  height: number,
+): string {
+  return extents.map(({ left, width }) => `M${left},0h${width}V${height}H${left}Z`).join("");
+}
