@@ -6,3 +6,12 @@ const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
 
 module.exports = config;
+
+// Expo's hot reloading calls this, and Node 20 lacks it.
+Promise.withResolvers ??= () => {
+  const resolvers = {};
+  resolvers.promise = new Promise((resolve, reject) =>
+    Object.assign(resolvers, { resolve, reject }),
+  );
+  return resolvers;
+};
