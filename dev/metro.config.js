@@ -7,11 +7,5 @@ config.watchFolders = [path.dirname(__dirname)];
 
 module.exports = config;
 
-// Expo's hot reloading calls this, and Node 20 lacks it.
-Promise.withResolvers ??= () => {
-  const resolvers = {};
-  resolvers.promise = new Promise((resolve, reject) =>
-    Object.assign(resolvers, { resolve, reject }),
-  );
-  return resolvers;
-};
+// Expo's hot reloading calls this, also on Node 20.
+Promise.withResolvers ??= require("./createDeferred").createDeferred;

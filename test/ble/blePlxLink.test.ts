@@ -1,4 +1,5 @@
 import { COMMAND_CHARACTERISTIC_UUID, SERVICE_UUID } from "@/domain/vendorProfile";
+import { createDeferred } from "../../dev/createDeferred";
 import { SAMPLE_FRAME } from "../sampleFrame";
 import { STALLED } from "./fakes/fakeBlePlxModule";
 import {
@@ -62,7 +63,7 @@ test("starts a write with response on the command characteristic in the caller's
 
 test("an aborted write never executes, and the monitor continues", async () => {
   const { link, frames } = await openMonitoredLink(harness.transport);
-  const queue = Promise.withResolvers<void>();
+  const queue = createDeferred();
   const controller = new AbortController();
   harness.blePlx.scriptOutcomes("writeCharacteristicForDevice", queue.promise);
   await settlePromise(writeFanCommand(link, controller.signal));

@@ -1,3 +1,4 @@
+import { createDeferred } from "../../dev/createDeferred";
 import { advanceTime } from "../createTestServices";
 import { IS_ANDROID } from "../platform";
 import { STALLED } from "./fakes/fakeBlePlxModule";
@@ -44,7 +45,7 @@ test.each([
 );
 
 test("9. 12 s behind the pairing dialog end in Ready on one connect (plx#877)", async () => {
-  const pairing = Promise.withResolvers<boolean>();
+  const pairing = createDeferred();
   scenario.bondModule.getBondState.mockResolvedValue("none");
   scenario.bondModule.createBond.mockReturnValue(pairing.promise);
   if (!IS_ANDROID) scenario.blePlx.scriptOutcomes("readCharacteristicForDevice", pairing.promise);

@@ -1,0 +1,8 @@
+/** `Promise.withResolvers`, which Node 20 lacks. */
+function createDeferred() {
+  const deferred = {};
+  deferred.promise = new Promise((resolve, reject) => Object.assign(deferred, { resolve, reject }));
+  return deferred;
+}
+
+module.exports = { createDeferred };
