@@ -16,7 +16,7 @@ export function useTrend(
   const { history } = useServices();
   const [{ range, trend }, setSelection] = useState<TrendSelection>(() => {
     const hourTrend = history.getTrend(deviceId, "hour");
-    // The first minutes of a recording would be a sliver of the hour.
+    // A recording shorter than five minutes would fill too little of the one-hour chart.
     if (hourTrend === null || !isWithinRange(hourTrend, "fiveMinutes")) {
       return { range: "hour", trend: hourTrend };
     }
